@@ -1,0 +1,24 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { AppStateMonitor } from './appState';
+import type { Clock } from './clock';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { NetworkMonitor } from './network';
+import type { SecureStorage } from './secureStorage';
+import type { ShareSheet } from './share';
+import type { Snackbar } from './snackbar';
+
+/** Everything that the app needs from the platform. An entry point builds it. */
+export interface Services {
+  apiBaseUrl: string;
+  appState: AppStateMonitor;
+  clock: Clock;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  httpAdapter: AxiosAdapter;
+  network: NetworkMonitor;
+  secureStorage: SecureStorage;
+  share: ShareSheet;
+  snackbar: Snackbar;
+  storage: KeyValueStorage;
+}
