@@ -1,0 +1,3 @@
+from homestretch.cli import cli
+
+cli(prog_name="python -m homestretch")

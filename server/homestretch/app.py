@@ -1,0 +1,69 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+
+from homestretch.auth.identity import IdentityVerifier
+from homestretch.auth.router import router as auth_router
+from homestretch.body.router import router as body_router
+from homestretch.clock import Clock
+from homestretch.devices.router import router as devices_router
+from homestretch.error_handlers import PayloadTooLargeMiddleware, install_error_handlers
+from homestretch.errors import ErrorResponse
+from homestretch.health.router import router as health_router
+from homestretch.mail import Mailer
+from homestretch.resources import Resources
+from homestretch.settings import Settings
+from homestretch.users.router import router as users_router
+from homestretch.workouts.router import router as workouts_router
+
+MAX_BODY_SIZE_BYTES = 8 * 1024 * 1024
+
+API_ROUTERS = [
+    health_router,
+    auth_router,
+    users_router,
+    devices_router,
+    workouts_router,
+    body_router,
+]
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.resources.close()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without their resources, which is enough for the OpenAPI document."""
+    app = FastAPI(
+        title="Homestretch",
+        version="1.0.0",
+        lifespan=manage_resources,
+        # The interactive page loads its scripts from a third-party host.
+        docs=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+            "5XX": {"model": ErrorResponse, "description": "The request can be retried"},
+        },
+    )
+    for router in API_ROUTERS:
+        app.include_router(router)
+    install_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_SIZE_BYTES)
+    app.add_middleware(PayloadTooLargeMiddleware)
+    return app
+
+
+def create_app(
+    settings: Settings, clock: Clock, mailer: Mailer, identity_verifier: IdentityVerifier
+) -> FastAPI:
+    app = create_api()
+    app.state.resources = Resources(settings, clock, mailer, identity_verifier)
+    return app

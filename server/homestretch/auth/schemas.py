@@ -1,0 +1,42 @@
+import unicodedata
+from enum import StrEnum
+from typing import Annotated
+
+from email_validator import validate_email
+from pydantic import AfterValidator, Field
+
+from homestretch.schemas import ApiModel
+from homestretch.users.schemas import User
+
+
+def normalize_email(email: str) -> str:
+    """Return `email` trimmed and in lower case, or raise `ValueError`."""
+    # `test_environment` skips DNS lookups and admits the reserved .test domain.
+    return validate_email(email.strip(), test_environment=True).normalized.lower()
+
+
+def normalize_code(code: str) -> str:
+    """Return `code` without whitespace and with full-width digits converted to ASCII."""
+    return "".join(unicodedata.normalize("NFKC", code).split())
+
+
+Email = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+
+
+class IdentityProvider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class EmailCodeRequest(ApiModel):
+    email: Email
+
+
+class EmailCodeVerification(ApiModel):
+    email: Email
+    code: str = Field(max_length=32)
+
+
+class AuthResult(ApiModel):
+    token: str
+    user: User

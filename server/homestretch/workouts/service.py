@@ -1,0 +1,49 @@
+from uuid import UUID
+
+from sqlmodel import Session, select
+
+from homestretch.errors import NotFoundError
+from homestretch.sync.service import create_record, delete_record
+from homestretch.workouts.models import WorkoutSamplesRow, WorkoutSessionRow
+from homestretch.workouts.samples import FORMAT_VERSION, compress_samples
+from homestretch.workouts.schemas import WorkoutSessionUpload
+
+JSON_FIELDS = {"pause_intervals", "strength_sets"}
+
+
+def create_workout(
+    db_session: Session, user_id: UUID, upload: WorkoutSessionUpload
+) -> WorkoutSessionRow:
+    """Store `upload` unless its id is already stored or deleted."""
+    compressed_samples = compress_samples(upload.samples)
+    row, is_created = create_record(
+        db_session,
+        WorkoutSessionRow(
+            user_id=user_id,
+            **upload.model_dump(by_alias=False, exclude={"samples", *JSON_FIELDS}),
+            pause_intervals=[pause.model_dump(mode="json") for pause in upload.pause_intervals],
+            strength_sets=[strength_set.model_dump() for strength_set in upload.strength_sets],
+        ),
+    )
+    if is_created:
+        db_session.add(
+            WorkoutSamplesRow(
+                session_id=row.id, format_version=FORMAT_VERSION, data=compressed_samples
+            )
+        )
+    return row
+
+
+def delete_workout(db_session: Session, user_id: UUID, session_id: UUID) -> None:
+    delete_record(db_session, WorkoutSessionRow, user_id, session_id)
+
+
+def get_compressed_samples(db_session: Session, user_id: UUID, session_id: UUID) -> bytes:
+    data = db_session.exec(
+        select(WorkoutSamplesRow.data)
+        .join(WorkoutSessionRow)
+        .where(WorkoutSessionRow.id == session_id, WorkoutSessionRow.user_id == user_id)
+    ).one_or_none()
+    if data is None:
+        raise NotFoundError("record", session_id)
+    return data

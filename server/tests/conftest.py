@@ -1,0 +1,131 @@
+"""Each run has its own database, and each test its own rows, Redis key prefix and data directory.
+
+Requests really commit, so that tests can exercise locks and concurrent transactions.
+"""
+
+from contextlib import contextmanager
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from redis import Redis
+
+from dev.databases import (
+    DATABASE_URL,
+    REDIS_URL,
+    create_database,
+    drop_database,
+    replace_database_name,
+)
+from dev.fakes import FakeIdentityVerifier, FakeMailer
+from homestretch.app import create_app
+from homestretch.auth.service import sign_in
+from homestretch.database import create_database_engine, migrate_database, open_db_session
+from homestretch.settings import Settings
+from homestretch.tables import metadata
+from homestretch.users.service import get_or_create_user
+from tests.factories import build_profile
+from tests.support import FakeClock, Member
+
+
+@contextmanager
+def create_temporary_database():
+    url = replace_database_name(DATABASE_URL, f"homestretch_test_{uuid4().hex}")
+    create_database(url)
+    try:
+        yield url
+    finally:
+        drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_database_engine(database_url)
+    migrate_database(engine)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def settings(engine, database_url, tmp_path):
+    settings = Settings(
+        database_url=database_url,
+        redis_url=REDIS_URL,
+        redis_key_prefix=f"homestretch-test-{uuid4().hex}",
+        secret_key="a-secret-key-that-only-tests-use",
+        data_directory=tmp_path / "data",
+    )
+    yield settings
+    with engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            connection.execute(table.delete())
+    with Redis.from_url(REDIS_URL) as redis:
+        for key in redis.scan_iter(f"*{settings.redis_key_prefix}*", count=10_000):
+            redis.delete(key)
+
+
+@pytest.fixture
+def db_session(engine, settings):
+    with open_db_session(engine) as db_session:
+        yield db_session
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def identity_verifier():
+    return FakeIdentityVerifier()
+
+
+@pytest.fixture
+def app(settings, clock, mailer, identity_verifier):
+    return create_app(settings, clock, mailer, identity_verifier)
+
+
+@pytest.fixture
+def client(app):
+    """Sends no token."""
+    with TestClient(app) as client:
+        yield client
+
+
+@pytest.fixture
+def create_member(client, engine, settings, clock):
+    """Return a function that signs a user in. Keyword arguments override profile fields."""
+
+    def create(email=None, *, has_profile=True, **profile_overrides):
+        email = email or f"{uuid4().hex}@example.com"
+        with open_db_session(engine) as db_session:
+            user = get_or_create_user(db_session, email, clock.now())
+            token = sign_in(db_session, settings, user, clock.now()).token
+            db_session.commit()
+        member = Member(client, user.id, email, token)
+        if has_profile:
+            member.put("/me", json=build_profile(**profile_overrides)).raise_for_status()
+        return member
+
+    return create
+
+
+@pytest.fixture
+def member(create_member):
+    return create_member()
+
+
+@pytest.fixture
+def other_member(create_member):
+    return create_member(displayName="Robin")
