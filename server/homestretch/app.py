@@ -2,18 +2,24 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from homestretch.auth.identity import IdentityVerifier
 from homestretch.auth.router import router as auth_router
 from homestretch.body.router import router as body_router
+from homestretch.classes.router import router as classes_router
+from homestretch.classes.videos import create_video_directory
 from homestretch.clock import Clock
 from homestretch.devices.router import router as devices_router
+from homestretch.enrollments.router import router as enrollments_router
 from homestretch.error_handlers import PayloadTooLargeMiddleware, install_error_handlers
 from homestretch.errors import ErrorResponse
 from homestretch.health.router import router as health_router
 from homestretch.mail import Mailer
+from homestretch.manuals.router import router as manuals_router
+from homestretch.plans.router import router as plans_router
 from homestretch.resources import Resources
 from homestretch.settings import Settings
 from homestretch.users.router import router as users_router
@@ -28,6 +34,10 @@ API_ROUTERS = [
     devices_router,
     workouts_router,
     body_router,
+    classes_router,
+    plans_router,
+    manuals_router,
+    enrollments_router,
 ]
 
 
@@ -66,4 +76,5 @@ def create_app(
 ) -> FastAPI:
     app = create_api()
     app.state.resources = Resources(settings, clock, mailer, identity_verifier)
+    app.mount("/videos", StaticFiles(directory=create_video_directory(settings)))
     return app

@@ -6,6 +6,7 @@ import typer
 from homestretch.app import create_api
 from homestretch.auth.schemas import normalize_email
 from homestretch.clock import SystemClock
+from homestretch.content.catalogue import load_catalogue
 from homestretch.database import create_database_engine, migrate_database, open_db_session
 from homestretch.settings import DatabaseSettings
 from homestretch.users.service import get_or_create_user
@@ -23,6 +24,16 @@ def print_openapi() -> None:
 def apply_migrations() -> None:
     """Upgrade the database at DATABASE_URL to the latest schema."""
     migrate_database(create_database_engine(DatabaseSettings().database_url))
+
+
+@cli.command("load-catalogue")
+def load_starter_catalogue() -> None:
+    """Add the starter classes, plans and manuals that are missing. Stored ones do not change."""
+    engine = create_database_engine(DatabaseSettings().database_url)
+    with open_db_session(engine) as db_session:
+        inserted_count = load_catalogue(db_session, SystemClock().now())
+        db_session.commit()
+    typer.echo(f"Added {inserted_count} records")
 
 
 @cli.command("grant-editor")

@@ -4,8 +4,12 @@ from sqlmodel import SQLModel
 
 import homestretch.auth.models
 import homestretch.body.models
+import homestretch.classes.models
 import homestretch.devices.models
+import homestretch.enrollments.models
 import homestretch.exports.models
+import homestretch.manuals.models
+import homestretch.plans.models
 import homestretch.push.models
 import homestretch.sync.models
 import homestretch.users.models

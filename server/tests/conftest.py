@@ -20,6 +20,7 @@ from dev.databases import (
 from dev.fakes import FakeIdentityVerifier, FakeMailer
 from homestretch.app import create_app
 from homestretch.auth.service import sign_in
+from homestretch.content.catalogue import load_catalogue
 from homestretch.database import create_database_engine, migrate_database, open_db_session
 from homestretch.settings import Settings
 from homestretch.tables import metadata
@@ -129,3 +130,9 @@ def member(create_member):
 @pytest.fixture
 def other_member(create_member):
     return create_member(displayName="Robin")
+
+
+@pytest.fixture
+def catalogue(db_session, clock):
+    load_catalogue(db_session, clock.now())
+    db_session.commit()
