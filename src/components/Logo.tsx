@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { Row } from './Stack';
+import { Text } from './Text';
+
+/** The mark, a roof over three rising interval bars, beside the app's name. */
+export function Logo(): ReactElement {
+  const { colors, sizes } = useTheme();
+  return (
+    <Row gap="sm">
+      <Svg width={sizes.iconHero} height={sizes.iconHero} viewBox="0 0 48 48">
+        <Path
+          d="M6 22L24 7l18 15M14 41v-6M24 41V29.5M34 41V25"
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={5.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <Text variant="heading" role="none">
+        Homestretch
+      </Text>
+    </Row>
+  );
+}
