@@ -12,14 +12,17 @@ from homestretch.body.router import router as body_router
 from homestretch.classes.router import router as classes_router
 from homestretch.classes.videos import create_video_directory
 from homestretch.clock import Clock
+from homestretch.deletion.router import router as deletion_router
 from homestretch.devices.router import router as devices_router
 from homestretch.enrollments.router import router as enrollments_router
 from homestretch.error_handlers import PayloadTooLargeMiddleware, install_error_handlers
 from homestretch.errors import ErrorResponse
+from homestretch.exports.router import router as exports_router
 from homestretch.health.router import router as health_router
 from homestretch.mail import Mailer
 from homestretch.manuals.router import router as manuals_router
 from homestretch.plans.router import router as plans_router
+from homestretch.push.router import router as push_router
 from homestretch.resources import Resources
 from homestretch.settings import Settings
 from homestretch.users.router import router as users_router
@@ -31,6 +34,9 @@ API_ROUTERS = [
     health_router,
     auth_router,
     users_router,
+    push_router,
+    exports_router,
+    deletion_router,
     devices_router,
     workouts_router,
     body_router,

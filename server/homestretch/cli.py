@@ -1,4 +1,5 @@
 import json
+import logging
 from typing import Annotated
 
 import typer
@@ -8,7 +9,8 @@ from homestretch.auth.schemas import normalize_email
 from homestretch.clock import SystemClock
 from homestretch.content.catalogue import load_catalogue
 from homestretch.database import create_database_engine, migrate_database, open_db_session
-from homestretch.settings import DatabaseSettings
+from homestretch.jobs.worker import create_worker
+from homestretch.settings import DatabaseSettings, Settings
 from homestretch.users.service import get_or_create_user
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
@@ -34,6 +36,14 @@ def load_starter_catalogue() -> None:
         inserted_count = load_catalogue(db_session, SystemClock().now())
         db_session.commit()
     typer.echo(f"Added {inserted_count} records")
+
+
+@cli.command("worker")
+def run_worker() -> None:
+    """Run export and deletion jobs until stopped."""
+    logging.basicConfig(level=logging.INFO)
+    settings = Settings()
+    create_worker(create_database_engine(settings.database_url), settings, SystemClock()).run()
 
 
 @cli.command("grant-editor")

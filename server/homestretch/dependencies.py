@@ -37,6 +37,12 @@ async def reserve_database_connection(resources: AppResources) -> AsyncIterator[
         yield
 
 
+async def limit_outbound_calls(resources: AppResources) -> AsyncIterator[None]:
+    """Keep a stalled SMTP server or identity provider from occupying every database connection."""
+    async with resources.outbound_call_semaphore:
+        yield
+
+
 def get_db_session(
     resources: AppResources,
     _: Annotated[None, Depends(reserve_database_connection, scope="function")],

@@ -30,7 +30,7 @@ class Mailer(Protocol):
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_")
+    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
 
     host: str
     port: int = 587

@@ -24,6 +24,7 @@ class Resources:
         self.identity_verifier = identity_verifier
         self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
         self.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
+        self.outbound_call_semaphore = asyncio.Semaphore(settings.database_pool_size // 2)
         self.redis = Redis.from_url(
             settings.redis_url,
             socket_timeout=REDIS_TIMEOUT_SEC,

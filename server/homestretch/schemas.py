@@ -18,6 +18,7 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         allow_inf_nan=False,
+        hide_input_in_errors=True,
     )
 
 

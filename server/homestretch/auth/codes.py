@@ -6,7 +6,7 @@ import secrets
 from datetime import datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col
+from sqlmodel import Session, col, delete
 
 from homestretch.auth.models import SignInCodeRow
 from homestretch.auth.schemas import normalize_code
@@ -93,3 +93,8 @@ def verify_sign_in_code(
         db_session.commit()
         raise ApiError(ErrorCode.INVALID_CODE, "code does not match")
     db_session.delete(row)
+
+
+def delete_expired_codes(db_session: Session, now: datetime) -> None:
+    is_expired = col(SignInCodeRow.created_at) <= now - CODE_LIFETIME
+    db_session.exec(delete(SignInCodeRow).where(is_expired))

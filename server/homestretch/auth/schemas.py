@@ -37,6 +37,21 @@ class EmailCodeVerification(ApiModel):
     code: str = Field(max_length=32)
 
 
+class PlatformSignIn(ApiModel):
+    provider: IdentityProvider
+    identity_token: str = Field(min_length=1, max_length=8192)
+    nonce: str = Field(
+        min_length=1,
+        max_length=256,
+        description="The value whose SHA-256 hex digest was given to the provider.",
+    )
+
+
+class AuthProviders(ApiModel):
+    apple: bool
+    google: bool
+
+
 class AuthResult(ApiModel):
     token: str
     user: User

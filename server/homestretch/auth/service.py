@@ -73,3 +73,7 @@ def authenticate_token(
 
 def sign_out(db_session: Session, auth_session_id: UUID) -> None:
     db_session.exec(delete(AuthSessionRow).where(col(AuthSessionRow.id) == auth_session_id))
+
+
+def delete_expired_auth_sessions(db_session: Session, now: datetime) -> None:
+    db_session.exec(delete(AuthSessionRow).where(col(AuthSessionRow.expires_at) <= now))

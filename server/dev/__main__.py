@@ -1,0 +1,76 @@
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+
+import psycopg
+import typer
+import uvicorn
+from redis import Redis, RedisError
+
+from dev.app import create_dev_app
+from dev.content import seed_content
+from dev.databases import create_database, drop_database
+from dev.demo.seed import seed_database
+from dev.settings import load_dev_settings
+from homestretch.clock import SystemClock
+from homestretch.database import create_database_engine, migrate_database, open_db_session
+from homestretch.jobs.worker import create_worker
+
+cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+settings = load_dev_settings()
+
+
+@contextmanager
+def explain_connection_errors() -> Iterator[None]:
+    try:
+        yield
+    except (psycopg.OperationalError, RedisError) as error:
+        is_redis = isinstance(error, RedisError)
+        service, variable = ("Redis", "REDIS_URL") if is_redis else ("PostgreSQL", "DATABASE_URL")
+        cause = str(error).splitlines()[0]
+        typer.echo(f"{service} is unreachable; start it or set {variable} ({cause})", err=True)
+        raise typer.Exit(1) from error
+
+
+@cli.command("prepare")
+def prepare_database(reset: bool = False) -> None:
+    """Create, migrate and seed the database. --reset drops it first."""
+    with explain_connection_errors():
+        Redis.from_url(settings.redis_url, socket_timeout=3).ping()
+        if reset:
+            drop_database(settings.database_url)
+        with suppress(psycopg.errors.DuplicateDatabase):
+            create_database(settings.database_url)
+    engine = create_database_engine(settings.database_url)
+    migrate_database(engine)
+    with open_db_session(engine) as db_session, db_session.begin():
+        now = SystemClock().now()
+        seed_content(db_session, settings, now)
+        seed_database(db_session, now)
+
+
+@cli.command("drop")
+def drop_dev_database() -> None:
+    """Drop the database."""
+    with explain_connection_errors():
+        drop_database(settings.database_url)
+
+
+@cli.command("api")
+def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the API with fakes and the /dev routes."""
+    uvicorn.run(
+        create_dev_app(settings),
+        host=host,
+        port=port,
+        access_log=False,
+        timeout_graceful_shutdown=2,
+    )
+
+
+@cli.command("worker")
+def run_worker() -> None:
+    """Run export and deletion jobs."""
+    create_worker(create_database_engine(settings.database_url), settings, SystemClock()).run()
+
+
+cli(prog_name="python -m dev")
