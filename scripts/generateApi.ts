@@ -12,7 +12,11 @@ const openApiText = runCommand('poetry', [
 ]);
 const outputs = {
   'server/openapi.json': openApiText,
-  'src/api/schema.d.ts': runCommand('openapi-typescript', [], openApiText),
+  'src/api/schema.d.ts': runCommand(
+    'openapi-typescript',
+    ['--root-types', '--root-types-no-schema-prefix'],
+    openApiText,
+  ),
 };
 
 for (const [path, text] of Object.entries(outputs)) {
