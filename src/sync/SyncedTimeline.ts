@@ -1,0 +1,134 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import type { JsonStorage } from '@/storage/JsonStorage';
+import { Timeline } from '@/storage/Timeline';
+
+import type { UploadChannel, UploadQueue } from './UploadQueue';
+
+const REVISION_KEY = 'revision';
+
+interface Changes<Item> {
+  items: Item[];
+  deletedIds: string[];
+  revision: number;
+  hasMore: boolean;
+}
+
+interface SyncOptions<Item> {
+  /** Names the records in the upload queue. */
+  kind: string;
+  storage: JsonStorage;
+  uploadQueue: UploadQueue;
+  getTimeMs: (item: Item) => number;
+  sendItem: (item: Item) => Promise<unknown>;
+  sendDeletion: (id: string) => Promise<unknown>;
+  fetchChanges: (afterRevision: number) => Promise<Changes<Item>>;
+}
+
+/** Each call is awaited, so an observer can store its own state before the caller continues. */
+export interface TimelineObserver<Item> {
+  /** A record was created on this phone. A save that is repeated after a crash calls it again. */
+  onSaved?(item: Item): Promise<void>;
+  /** Records arrived from the server. They can include ones that this phone already has. */
+  onRestored?(items: Item[]): Promise<void>;
+  /** A record is about to be deleted, here or because the server reported its deletion. */
+  onRemoving?(item: Item): Promise<void>;
+}
+
+interface RestoreState {
+  /** False until this phone has read the server's history to its end once. */
+  isRestored: boolean;
+  /** The failure of the latest refresh, or null. */
+  error: unknown;
+}
+
+/** Immutable records that are saved on the phone first, uploaded, and restored from the server. */
+export class SyncedTimeline<
+  Item extends { id: string },
+  Observer extends TimelineObserver<Item> = TimelineObserver<Item>,
+> extends Timeline<Item> {
+  readonly restoreStore = createStore<RestoreState>(() => ({ isRestored: false, error: null }));
+  protected readonly observers: Observer[] = [];
+  /** A null payload is a deletion. */
+  protected readonly uploads: UploadChannel<Item | null>;
+  private readonly runRefresh = pLimit(1);
+  private revision = 0;
+  private isDisposed = false;
+
+  constructor(private readonly options: SyncOptions<Item>) {
+    super(options.storage, options.getTimeMs);
+    this.uploads = options.uploadQueue.defineKind(options.kind, (item: Item | null, id) =>
+      item ? options.sendItem(item) : options.sendDeletion(id),
+    );
+  }
+
+  override async load(): Promise<void> {
+    const revision = await this.options.storage.read<number>(REVISION_KEY);
+    this.revision = revision ?? 0;
+    this.restoreStore.setState({ isRestored: revision !== null });
+    await super.load();
+  }
+
+  addObserver(observer: Observer): void {
+    this.observers.push(observer);
+  }
+
+  /** The upload is stored first: after a crash in between, the server restores the record. */
+  async add(item: Item): Promise<void> {
+    await this.uploads.enqueue(item.id, item);
+    await this.put([item]);
+    for (const observer of this.observers) await observer.onSaved?.(item);
+  }
+
+  async remove(item: Item): Promise<void> {
+    await this.uploads.enqueue(item.id, null);
+    await this.removeFromPhone([item]);
+  }
+
+  /** Applies the server's changes. A failure is published in `restoreStore`, not thrown. */
+  refresh(): Promise<void> {
+    return this.runRefresh(async () => {
+      try {
+        await this.pullChanges();
+        this.restoreStore.setState({ isRestored: true, error: null });
+      } catch (error) {
+        this.restoreStore.setState({ error });
+      }
+    });
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+  }
+
+  protected async removeFromPhone(items: Item[]): Promise<void> {
+    for (const item of items) {
+      for (const observer of this.observers) await observer.onRemoving?.(item);
+    }
+    await this.erase(items);
+  }
+
+  private async pullChanges(): Promise<void> {
+    let hasMore = true;
+    while (hasMore) {
+      const changes = await this.options.fetchChanges(this.revision);
+      if (this.isDisposed) return;
+      await this.applyChanges(changes);
+      await this.options.storage.write(REVISION_KEY, changes.revision);
+      this.revision = changes.revision;
+      hasMore = changes.hasMore;
+    }
+  }
+
+  /** Idempotent, because a crash before the revision is stored repeats the page. */
+  private async applyChanges({ items, deletedIds }: Changes<Item>): Promise<void> {
+    const restoredItems = items.filter((item) => !this.uploads.hasPending(item.id));
+    if (restoredItems.length > 0) {
+      await this.put(restoredItems);
+      for (const observer of this.observers) await observer.onRestored?.(restoredItems);
+    }
+    const deletedItems = await this.getMany(deletedIds);
+    if (deletedItems.length > 0) await this.removeFromPhone(deletedItems);
+  }
+}
