@@ -1,0 +1,55 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/api/ApiClient';
+import { QueryCache } from '@/api/queryCache';
+import type { User } from '@/api/types';
+import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
+import type { Services } from '@/services/services';
+import { createRootStorage, type JsonStorage } from '@/storage/JsonStorage';
+import { UploadQueue } from '@/sync/UploadQueue';
+
+import { type AccountLifecycle, startModules } from './accountLifecycle';
+import { ProfileRepository } from './ProfileRepository';
+
+/** Everything that belongs to the signed-in member. */
+export interface Account extends AccountLifecycle {
+  userId: string;
+  email: string | null;
+  storage: JsonStorage;
+  api: ApiClient;
+  queryClient: QueryClient;
+  uploadQueue: UploadQueue;
+  profile: ProfileRepository;
+  workouts: WorkoutRepository;
+  /** Resolves when no workout is running. */
+  waitUntilIdle(): Promise<void>;
+}
+
+/** Builds the member's objects and loads them from the phone. It needs no network. */
+export async function createAccount(
+  services: Services,
+  api: ApiClient,
+  user: User,
+): Promise<Account> {
+  const storage = createRootStorage(services.storage).createScope(`users/${user.id}`);
+  const uploadQueue = new UploadQueue(storage.createScope('uploads'), services.clock);
+  const queryCache = new QueryCache(storage);
+  const profile = new ProfileRepository(storage, api, uploadQueue, user.profile);
+  const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
+
+  // Modules load in this order, so each can rely on those before it.
+  const lifecycle = await startModules(services, uploadQueue, [queryCache, profile, workouts]);
+
+  return {
+    ...lifecycle,
+    userId: user.id,
+    email: user.email,
+    storage,
+    api,
+    queryClient: queryCache.client,
+    uploadQueue,
+    profile,
+    workouts,
+    waitUntilIdle: () => Promise.resolve(),
+  };
+}
