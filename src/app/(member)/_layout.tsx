@@ -1,0 +1,4 @@
+export { MemberLayout as default } from '@/features/navigation/MemberLayout';
+
+// A deep link opens above the tabs, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };

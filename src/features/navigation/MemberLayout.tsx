@@ -1,0 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useAccount } from '@/features/account/AccountContext';
+
+import { useStackOptions } from './useStackOptions';
+
+export function MemberLayout(): ReactElement {
+  const { queryClient } = useAccount();
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </QueryClientProvider>
+  );
+}

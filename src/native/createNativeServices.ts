@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+
+import { systemAppState } from '@/services/appState';
+import { systemClock } from '@/services/clock';
+import type { Services } from '@/services/services';
+
+import { nativeNetworkMonitor } from './network';
+import { nativeSecureStorage } from './secureStorage';
+import { nativeShareSheet } from './share';
+import { nativeSnackbar } from './snackbar';
+
+function getApiBaseUrl(): string {
+  const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
+  if (typeof apiBaseUrl !== 'string' || !apiBaseUrl) {
+    throw new Error('extra.apiBaseUrl is missing from the app config; set API_BASE_URL');
+  }
+  return apiBaseUrl;
+}
+
+export function createNativeServices(): Services {
+  return {
+    apiBaseUrl: getApiBaseUrl(),
+    appState: systemAppState,
+    clock: systemClock,
+    generateId: randomUUID,
+    httpAdapter: getAdapter('xhr'),
+    network: nativeNetworkMonitor,
+    secureStorage: nativeSecureStorage,
+    share: nativeShareSheet,
+    snackbar: nativeSnackbar,
+    storage: AsyncStorage,
+  };
+}
