@@ -1,0 +1,14 @@
+import type { SharedFile, ShareSheet } from '@/services/share';
+
+export class FakeShareSheet implements ShareSheet {
+  readonly texts: string[] = [];
+  readonly files: SharedFile[] = [];
+
+  async shareText(text: string): Promise<void> {
+    this.texts.push(text);
+  }
+
+  async shareFile(file: SharedFile): Promise<void> {
+    this.files.push(file);
+  }
+}

@@ -1,0 +1,9 @@
+import { HttpRouter } from './HttpRouter';
+import { UserDirectory } from './UserDirectory';
+import { addWorkoutRoutes } from './workoutRoutes';
+
+/** The server's routes in memory. Each field holds one domain's data for tests to seed and read. */
+export class InMemoryApi extends HttpRouter {
+  readonly users = new UserDirectory(this);
+  readonly workouts = addWorkoutRoutes(this, this.users);
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { systemClock } from '@/services/clock';
+import type { Services } from '@/services/services';
+
+import { InMemoryApi } from './api/InMemoryApi';
+import { FakeAppState } from './FakeAppState';
+import { FakeSecureStorage } from './FakeSecureStorage';
+import { FakeShareSheet } from './FakeShareSheet';
+import { FakeSnackbar } from './FakeSnackbar';
+import { MemoryStorage } from './MemoryStorage';
+import { SimulatedNetwork } from './SimulatedNetwork';
+
+export interface TestServices extends Services {
+  server: InMemoryApi;
+  appState: FakeAppState;
+  network: SimulatedNetwork;
+  share: FakeShareSheet;
+  snackbar: FakeSnackbar;
+  storage: MemoryStorage;
+}
+
+/** Builds one phone. Pass another's `server` for a second phone, and its `storage` to relaunch. */
+export function createTestServices({
+  server = new InMemoryApi(),
+  storage = new MemoryStorage(),
+} = {}): TestServices {
+  const network = new SimulatedNetwork(server.httpAdapter);
+  return {
+    server,
+    apiBaseUrl: 'https://api.homestretch.test',
+    appState: new FakeAppState(),
+    clock: systemClock,
+    generateId: randomUUID,
+    httpAdapter: network.httpAdapter,
+    network,
+    secureStorage: new FakeSecureStorage(storage),
+    share: new FakeShareSheet(),
+    snackbar: new FakeSnackbar(),
+    storage,
+  };
+}
