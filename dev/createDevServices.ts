@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+
+import { systemAppState } from '@/services/appState';
+import type { Services } from '@/services/services';
+
+import { FakeSecureStorage } from '../test/FakeSecureStorage';
+import { FakeSnackbar } from '../test/FakeSnackbar';
+import { SimulatedNetwork } from '../test/SimulatedNetwork';
+import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
+import { AdjustableClock } from './standIns/AdjustableClock';
+import { PreviewShareSheet } from './standIns/PreviewShareSheet';
+
+export interface DevServices extends Services {
+  clock: AdjustableClock;
+  network: SimulatedNetwork;
+  share: PreviewShareSheet;
+  snackbar: FakeSnackbar;
+}
+
+/** The development API runs on the same host as Metro. */
+function getDefaultApiBaseUrl(): string {
+  const hostname = globalThis.location?.hostname ?? Constants.expoConfig?.hostUri?.split(':')[0];
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
+}
+
+export async function createDevServices(): Promise<DevServices> {
+  const settings: DevSettings = JSON.parse((await AsyncStorage.getItem(DEV_SETTINGS_KEY)) ?? '{}');
+  const saveSettings = (changes: DevSettings): void =>
+    void AsyncStorage.setItem(DEV_SETTINGS_KEY, JSON.stringify(Object.assign(settings, changes)));
+
+  const clock = new AdjustableClock(settings.clockOffsetMs ?? 0, (clockOffsetMs) =>
+    saveSettings({ clockOffsetMs }),
+  );
+  const network = new SimulatedNetwork(getAdapter('xhr'));
+  network.setOnline(!settings.isOffline);
+  network.store.subscribe(({ isOnline }) => saveSettings({ isOffline: !isOnline }));
+  const snackbar = new FakeSnackbar();
+
+  return {
+    apiBaseUrl: settings.apiBaseUrl ?? getDefaultApiBaseUrl(),
+    appState: systemAppState,
+    clock,
+    generateId: randomUUID,
+    httpAdapter: network.httpAdapter,
+    network,
+    secureStorage: new FakeSecureStorage(AsyncStorage),
+    share: new PreviewShareSheet(snackbar),
+    snackbar,
+    storage: AsyncStorage,
+  };
+}
