@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { listAndroidPermissions, readGradleProperty, readInfoPlist } from './generatedProjects';
+
+void test('Android storage is not capped at 6 MB', () => {
+  assert.equal(readGradleProperty('AsyncStorage_db_size_in_MB'), '512');
+});
+
+void test('Android requests no storage, overlay or microphone permission', async () => {
+  const permissions = await listAndroidPermissions();
+  assert.deepEqual(
+    permissions.filter((name) => /EXTERNAL_STORAGE|ALERT_WINDOW|RECORD_AUDIO/.test(name)),
+    [],
+  );
+});
+
+void test('iOS declares no Face ID or microphone use', () => {
+  assert.deepEqual(
+    Object.keys(readInfoPlist()).filter((key) => /FaceID|Microphone/.test(key)),
+    [],
+  );
+});
