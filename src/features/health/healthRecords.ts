@@ -1,0 +1,149 @@
+import type { BodyRecord, Sample, WorkoutSession } from '@/api/types';
+import type {
+  HealthWeighIn,
+  HealthWorkout,
+  SeriesPoint,
+  TimeInterval,
+} from '@/services/healthStore';
+
+/** One hour at full resolution. It keeps a Health Connect series far below 1 MB per record. */
+export const MAX_SERIES_POINT_COUNT = 3600;
+
+const SERIES_RANGES = {
+  hr: { min: 25, max: 250 },
+  power: { min: 0, max: 3000 },
+  cadence: { min: 0, max: 400 },
+};
+
+export type WeighIn = Pick<BodyRecord, 'id' | 'measuredAt' | 'weightKg' | 'bodyFatPct' | 'source'>;
+
+export function buildHealthWorkout(
+  workout: WorkoutSession,
+  samples: Sample[],
+  nowMs: number,
+): HealthWorkout {
+  const activeIntervals = getRecordedIntervals(workout, nowMs);
+  const firstInterval = activeIntervals[0];
+  const lastInterval = activeIntervals.at(-1);
+  if (!firstInterval || !lastInterval) {
+    throw new RangeError(`Workout id=${workout.id} has no active time between startedAt and endedAt`);
+  }
+  const timedSamples = assignWallClockTimes(samples, activeIntervals);
+
+  return {
+    id: workout.id,
+    version: Math.floor(nowMs),
+    title: workout.title,
+    equipment: workout.equipment,
+    startMs: firstInterval.startMs,
+    endMs: lastInterval.endMs,
+    timeZone: isKnownTimeZone(workout.timeZone) ? workout.timeZone : null,
+    utcOffsetMin: workout.utcOffsetMin,
+    pauses: listGaps(activeIntervals),
+    distanceM: getPositiveOrNull(workout.distanceM),
+    activeEnergyKcal: getPositiveOrNull(workout.kcal),
+    heartRateBpm: buildSeries(timedSamples, 'hr'),
+    powerW: buildSeries(timedSamples, 'power'),
+    cadenceRpm: workout.equipment === 'bike' ? buildSeries(timedSamples, 'cadence') : [],
+  };
+}
+
+export function buildHealthWeighIn(weighIn: WeighIn, nowMs: number): HealthWeighIn {
+  const timeMs = Math.min(Date.parse(weighIn.measuredAt), nowMs);
+  const bodyFatPct = getPositiveOrNull(weighIn.bodyFatPct);
+  return {
+    id: weighIn.id,
+    version: Math.floor(nowMs),
+    timeMs,
+    utcOffsetMin: 0 - new Date(timeMs).getTimezoneOffset(),
+    weightKg: weighIn.weightKg,
+    bodyFatPct: bodyFatPct !== null && bodyFatPct < 100 ? bodyFatPct : null,
+    isManualEntry: weighIn.source === 'manual',
+  };
+}
+
+/**
+ * Returns the sorted intervals outside pauses. Health Connect rejects future times, so a workout
+ * that ends after `nowMs` (the phone's clock was set back) is shifted, which keeps its duration.
+ */
+function getRecordedIntervals(workout: WorkoutSession, nowMs: number): TimeInterval[] {
+  const shiftMs = Math.min(0, Math.floor(nowMs) - Date.parse(workout.endedAt));
+  const parseInterval = (interval: { startedAt: string; endedAt: string }): TimeInterval => ({
+    startMs: Date.parse(interval.startedAt) + shiftMs,
+    endMs: Date.parse(interval.endedAt) + shiftMs,
+  });
+  const { startMs, endMs } = parseInterval(workout);
+  const pauses = workout.pauseIntervals
+    .map(parseInterval)
+    .filter(hasPositiveLength)
+    .sort((left, right) => left.startMs - right.startMs);
+
+  const intervals: TimeInterval[] = [];
+  let resumeMs = startMs;
+  for (const pause of pauses) {
+    intervals.push({ startMs: resumeMs, endMs: Math.min(pause.startMs, endMs) });
+    resumeMs = Math.max(resumeMs, pause.endMs);
+  }
+  intervals.push({ startMs: resumeMs, endMs });
+  return intervals.filter(hasPositiveLength);
+}
+
+function hasPositiveLength(interval: TimeInterval): boolean {
+  return interval.endMs > interval.startMs;
+}
+
+function listGaps(intervals: TimeInterval[]): TimeInterval[] {
+  return intervals.flatMap((interval, index) => {
+    const nextInterval = intervals[index + 1];
+    return nextInterval ? [{ startMs: interval.endMs, endMs: nextInterval.startMs }] : [];
+  });
+}
+
+type TimedSample = Sample & { timeMs: number };
+
+/** Converts `t` (active seconds) to epoch time. Drops repeated `t` and `t` outside the workout. */
+function assignWallClockTimes(samples: Sample[], activeIntervals: TimeInterval[]): TimedSample[] {
+  const uniqueSamples = new Map(samples.map((sample) => [sample.t, sample]));
+  return [...uniqueSamples.values()]
+    .filter((sample) => Number.isInteger(sample.t) && sample.t >= 0)
+    .sort((left, right) => left.t - right.t)
+    .flatMap((sample) => {
+      let offsetMs = sample.t * 1000;
+      for (const { startMs, endMs } of activeIntervals) {
+        if (startMs + offsetMs < endMs) return [{ ...sample, timeMs: startMs + offsetMs }];
+        offsetMs -= endMs - startMs;
+      }
+      return [];
+    });
+}
+
+function buildSeries(samples: TimedSample[], field: keyof typeof SERIES_RANGES): SeriesPoint[] {
+  const { min, max } = SERIES_RANGES[field];
+  const points = samples.flatMap(({ timeMs, [field]: value }) =>
+    typeof value === 'number' && value >= min && value <= max ? [{ timeMs, value }] : [],
+  );
+  // A machine without the sensor reports a constant zero.
+  return points.some((point) => point.value > 0) ? downsampleSeries(points) : [];
+}
+
+/** Keeps every nth measured point, and the peak so that the store's maximum equals the app's. */
+function downsampleSeries(points: SeriesPoint[]): SeriesPoint[] {
+  const stride = Math.ceil(points.length / MAX_SERIES_POINT_COUNT);
+  const peak = points.reduce((highest, point) => (point.value > highest.value ? point : highest));
+  const peakRemainder = points.indexOf(peak) % stride;
+  return points.filter((_, index) => index % stride === peakRemainder);
+}
+
+function getPositiveOrNull(value: number | null | undefined): number | null {
+  return typeof value === 'number' && Number.isFinite(value) && value > 0 ? value : null;
+}
+
+/** HealthKit raises an uncatchable exception for an unknown `HKTimeZone` value. */
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions();
+    return true;
+  } catch {
+    return false;
+  }
+}
