@@ -86,7 +86,7 @@ export class HealthStoreError extends Error {
 /**
  * Write-only access to the phone's health store. Writes and deletions recheck permission, touch
  * granted types only, reject with `HealthStoreError`, and are idempotent per record id, also after
- * a call that stopped halfway. The caller must not overlap calls for one id.
+ * a call that stopped halfway.
  */
 export interface HealthStore {
   readonly name: 'Apple Health' | 'Health Connect';

@@ -46,7 +46,9 @@ export class FakeHealthStore implements HealthStore {
       const grantedWorkout = {
         ...workout,
         distanceM: this.conditions.isGranted('distance') ? workout.distanceM : null,
-        activeEnergyKcal: this.conditions.isGranted('activeEnergy') ? workout.activeEnergyKcal : null,
+        activeEnergyKcal: this.conditions.isGranted('activeEnergy')
+          ? workout.activeEnergyKcal
+          : null,
         heartRateBpm: this.conditions.isGranted('heartRate') ? workout.heartRateBpm : [],
         powerW: this.conditions.isGranted('power') ? workout.powerW : [],
         cadenceRpm: this.conditions.isGranted('cadence') ? workout.cadenceRpm : [],

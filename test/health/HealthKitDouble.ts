@@ -22,10 +22,18 @@ const TYPE_RULES: Record<string, TypeRule> = {
   HKQuantityTypeIdentifierActiveEnergyBurned: { dataType: 'activeEnergy', unit: 'kcal' },
   HKQuantityTypeIdentifierDistanceCycling: { dataType: 'distance', unit: 'm' },
   HKQuantityTypeIdentifierDistanceRowing: { dataType: 'distance', unit: 'm', minIosVersion: 18 },
-  HKQuantityTypeIdentifierDistanceCrossCountrySkiing: { dataType: 'distance', unit: 'm', minIosVersion: 18 },
+  HKQuantityTypeIdentifierDistanceCrossCountrySkiing: {
+    dataType: 'distance',
+    unit: 'm',
+    minIosVersion: 18,
+  },
   HKQuantityTypeIdentifierHeartRate: { dataType: 'heartRate', unit: 'count/min' },
   HKQuantityTypeIdentifierCyclingPower: { dataType: 'power', unit: 'W', minIosVersion: 17 },
-  HKQuantityTypeIdentifierCyclingCadence: { dataType: 'cadence', unit: 'count/min', minIosVersion: 17 },
+  HKQuantityTypeIdentifierCyclingCadence: {
+    dataType: 'cadence',
+    unit: 'count/min',
+    minIosVersion: 17,
+  },
   HKQuantityTypeIdentifierBodyMass: { dataType: 'weight', unit: 'kg' },
   HKQuantityTypeIdentifierBodyFatPercentage: { dataType: 'bodyFat', unit: '%', maxValue: 1 },
 };
@@ -114,7 +122,9 @@ export class HealthKitDouble implements HealthKitLibrary {
     end,
     metadata,
   ) => {
-    await this.saveObjects([this.createSample(identifier, unit, value, start, end, { ...metadata })]);
+    await this.saveObjects([
+      this.createSample(identifier, unit, value, start, end, { ...metadata }),
+    ]);
   };
 
   deleteObjects: HealthKitLibrary['deleteObjects'] = async (identifier, { metadata }) => {

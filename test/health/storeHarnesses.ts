@@ -103,8 +103,7 @@ function createHealthConnectHarness(androidVersion: number): StoreHarness {
     ): Extract<HealthConnectRecord, { recordType: Type }>[] =>
       library.records.filter(
         (record): record is Extract<HealthConnectRecord, { recordType: Type }> =>
-          record.recordType === recordType &&
-          record.metadata?.clientRecordId?.split(':')[0] === id,
+          record.recordType === recordType && record.metadata?.clientRecordId?.split(':')[0] === id,
       );
     return {
       workouts: listRecords('ExerciseSession').map((session) =>

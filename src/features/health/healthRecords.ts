@@ -15,8 +15,6 @@ const SERIES_RANGES = {
   cadence: { min: 0, max: 400 },
 };
 
-export type WeighIn = Pick<BodyRecord, 'id' | 'measuredAt' | 'weightKg' | 'bodyFatPct' | 'source'>;
-
 export function buildHealthWorkout(
   workout: WorkoutSession,
   samples: Sample[],
@@ -26,7 +24,9 @@ export function buildHealthWorkout(
   const firstInterval = activeIntervals[0];
   const lastInterval = activeIntervals.at(-1);
   if (!firstInterval || !lastInterval) {
-    throw new RangeError(`Workout id=${workout.id} has no active time between startedAt and endedAt`);
+    throw new RangeError(
+      `Workout id=${workout.id} has no active time between startedAt and endedAt`,
+    );
   }
   const timedSamples = assignWallClockTimes(samples, activeIntervals);
 
@@ -48,7 +48,7 @@ export function buildHealthWorkout(
   };
 }
 
-export function buildHealthWeighIn(weighIn: WeighIn, nowMs: number): HealthWeighIn {
+export function buildHealthWeighIn(weighIn: BodyRecord, nowMs: number): HealthWeighIn {
   const timeMs = Math.min(Date.parse(weighIn.measuredAt), nowMs);
   const bodyFatPct = getPositiveOrNull(weighIn.bodyFatPct);
   return {

@@ -1,6 +1,10 @@
 import { Linking } from 'react-native';
 
-import { createHealthWeighIn, createHealthWorkout, START_MS } from '../../../test/health/healthFixtures';
+import {
+  createHealthWeighIn,
+  createHealthWorkout,
+  START_MS,
+} from '../../../test/health/healthFixtures';
 import { HealthKitDouble } from '../../../test/health/HealthKitDouble';
 
 import { HealthKitStore } from './HealthKitStore';
@@ -71,7 +75,9 @@ it('reports no power or cadence permission on iOS 16', async () => {
 });
 
 it('omits refused totals from the workout object', async () => {
-  const { library, store } = await createGrantedStore({ refusedTypes: ['distance', 'activeEnergy'] });
+  const { library, store } = await createGrantedStore({
+    refusedTypes: ['distance', 'activeEnergy'],
+  });
   await store.writeWorkout(createHealthWorkout());
   expect(library.objects[0].workout.totals).toEqual({ distance: 0, energyBurned: 0 });
 });

@@ -4,6 +4,7 @@ import {
   ComparisonPredicateOperator,
   type SampleTypeIdentifierWriteable,
 } from '@kingstinct/react-native-healthkit/types';
+import pLimit from 'p-limit';
 import { Linking } from 'react-native';
 
 import {
@@ -55,6 +56,8 @@ const NO_DATA_ERROR_CODE = 11;
  */
 export class HealthKitStore implements HealthStore {
   readonly name = 'Apple Health';
+  /** Two overlapping writes of one id would both delete first, and then both save. */
+  private readonly runExclusively = pLimit(1);
 
   constructor(private readonly library: HealthKitLibrary) {}
 
@@ -81,15 +84,29 @@ export class HealthKitStore implements HealthStore {
     await Linking.openURL('x-apple-health://');
   }
 
-  async writeWorkout(workout: HealthWorkout): Promise<void> {
-    await this.deleteRecord('workouts', workout.id);
+  writeWorkout(workout: HealthWorkout): Promise<void> {
+    return this.runExclusively(() => this.replaceWorkout(workout));
+  }
+
+  writeWeighIn(weighIn: HealthWeighIn): Promise<void> {
+    return this.runExclusively(() => this.replaceWeighIn(weighIn));
+  }
+
+  deleteRecord(category: HealthCategory, id: string): Promise<void> {
+    return this.runExclusively(() => this.deleteTaggedObjects(category, id));
+  }
+
+  private async replaceWorkout(workout: HealthWorkout): Promise<void> {
+    await this.deleteTaggedObjects('workouts', workout.id);
     const quantities = buildWorkoutQuantities(workout).filter((quantity) =>
       this.isGranted(quantity.quantityType),
     );
     // Without `totals`, the library takes the last sample of each kind as the workout's total.
     const totals = {
       distance: this.isDistanceGranted(workout) ? (workout.distanceM ?? 0) : 0,
-      energyBurned: this.isGranted(IDENTIFIERS.activeEnergy[0]) ? (workout.activeEnergyKcal ?? 0) : 0,
+      energyBurned: this.isGranted(IDENTIFIERS.activeEnergy[0])
+        ? (workout.activeEnergyKcal ?? 0)
+        : 0,
     };
     await this.library
       .saveWorkoutSample(
@@ -103,8 +120,8 @@ export class HealthKitStore implements HealthStore {
       .catch(throwStoreError);
   }
 
-  async writeWeighIn(weighIn: HealthWeighIn): Promise<void> {
-    await this.deleteRecord('weighIns', weighIn.id);
+  private async replaceWeighIn(weighIn: HealthWeighIn): Promise<void> {
+    await this.deleteTaggedObjects('weighIns', weighIn.id);
     const time = new Date(weighIn.timeMs);
     const metadata = { [RECORD_ID_KEY]: weighIn.id, HKWasUserEntered: weighIn.isManualEntry };
     await this.library
@@ -119,7 +136,7 @@ export class HealthKitStore implements HealthStore {
     }
   }
 
-  async deleteRecord(category: HealthCategory, id: string): Promise<void> {
+  private async deleteTaggedObjects(category: HealthCategory, id: string): Promise<void> {
     assertCategoryGranted(await this.getAccess(), category);
     const metadata = {
       withMetadataKey: RECORD_ID_KEY,

@@ -180,10 +180,19 @@ describe.each(STORE_HARNESSES)('%s', (_name, createHarness) => {
       }
     }
 
-    it.each([1, 2])('keeps one copy when version %i is written after version 1', async (version) => {
+    it.each([1, 2])(
+      'keeps one copy when version %i is written after version 1',
+      async (version) => {
+        const { store, readData } = await createGrantedHarness();
+        await writeRecord(store);
+        await writeRecord(store, version);
+        expect(readData(id)).toEqual(expectedData);
+      },
+    );
+
+    it('keeps one copy after two concurrent writes', async () => {
       const { store, readData } = await createGrantedHarness();
-      await writeRecord(store);
-      await writeRecord(store, version);
+      await Promise.all([writeRecord(store), writeRecord(store, 2)]);
       expect(readData(id)).toEqual(expectedData);
     });
 
