@@ -113,13 +113,10 @@ export function assertCategoryGranted(access: HealthAccess, category: HealthCate
   }
 }
 
-/** Returns the parts of `interval` outside its sorted, disjoint `pauses`. */
-export function listActiveIntervals(
-  interval: TimeInterval & { pauses: TimeInterval[] },
-): TimeInterval[] {
-  const startTimesMs = [interval.startMs, ...interval.pauses.map((pause) => pause.endMs)];
-  return startTimesMs.map((startMs, index) => ({
-    startMs,
-    endMs: interval.pauses[index]?.startMs ?? interval.endMs,
-  }));
+export function getActiveDurationMs({
+  startMs,
+  endMs,
+  pauses,
+}: Pick<HealthWorkout, 'startMs' | 'endMs' | 'pauses'>): number {
+  return pauses.reduce((activeMs, pause) => activeMs - (pause.endMs - pause.startMs), endMs - startMs);
 }

@@ -3,7 +3,7 @@ import type { HealthConnectRecord } from 'react-native-health-connect';
 import { HealthConnectStore } from '@/native/health/HealthConnectStore';
 import { HealthKitStore } from '@/native/health/HealthKitStore';
 import {
-  listActiveIntervals,
+  getActiveDurationMs,
   type HealthStore,
   type SeriesPoint,
   type TimeInterval,
@@ -133,10 +133,7 @@ function describeWorkout(
   { startMs, endMs }: TimeInterval,
   pauses: TimeInterval[],
 ): StoredData['workouts'][number] {
-  const lengthsMs = listActiveIntervals({ startMs, endMs, pauses }).map(
-    (interval) => interval.endMs - interval.startMs,
-  );
-  return { startMs, endMs, durationSec: sumValues(lengthsMs) / 1000 };
+  return { startMs, endMs, durationSec: getActiveDurationMs({ startMs, endMs, pauses }) / 1000 };
 }
 
 function pairEventTimes([startMs, endMs, ...rest]: number[]): TimeInterval[] {

@@ -67,14 +67,10 @@ export class HealthSyncService {
   }
 
   /** Asks for permission. After a refusal nothing is written until the member grants it. */
-  async turnOn(category: HealthCategory): Promise<void> {
+  async connect(category: HealthCategory): Promise<void> {
     await this.services.healthStore.requestPermissions(category);
     await this.refreshAccess();
     await this[category].turnOn();
-  }
-
-  async turnOff(category: HealthCategory): Promise<void> {
-    await this[category].turnOff();
   }
 
   dispose(): void {

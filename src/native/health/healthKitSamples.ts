@@ -7,7 +7,7 @@ import {
 
 import type { Equipment } from '@/api/types';
 import {
-  listActiveIntervals,
+  getActiveDurationMs,
   type HealthDataType,
   type HealthWorkout,
   type SeriesPoint,
@@ -78,15 +78,18 @@ function splitTotal(
   total: number | null,
 ): Quantity[] {
   if (total === null) return [];
-  const intervals = listActiveIntervals(workout);
-  const activeMs = intervals.reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0);
-  return intervals.map(({ startMs, endMs }) => ({
-    quantityType,
-    unit,
-    quantity: (total * (endMs - startMs)) / activeMs,
-    startDate: new Date(startMs),
-    endDate: new Date(endMs),
-  }));
+  const activeMs = getActiveDurationMs(workout);
+  const startTimesMs = [workout.startMs, ...workout.pauses.map((pause) => pause.endMs)];
+  return startTimesMs.map((startMs, index) => {
+    const endMs = workout.pauses[index]?.startMs ?? workout.endMs;
+    return {
+      quantityType,
+      unit,
+      quantity: (total * (endMs - startMs)) / activeMs,
+      startDate: new Date(startMs),
+      endDate: new Date(endMs),
+    };
+  });
 }
 
 function convertSeries(
