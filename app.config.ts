@@ -18,6 +18,15 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A restored backup would hold upload and health state that belongs to another phone.
     allowBackup: false,
+    permissions: [
+      'android.permission.health.WRITE_ACTIVE_CALORIES_BURNED',
+      'android.permission.health.WRITE_BODY_FAT',
+      'android.permission.health.WRITE_DISTANCE',
+      'android.permission.health.WRITE_EXERCISE',
+      'android.permission.health.WRITE_HEART_RATE',
+      'android.permission.health.WRITE_POWER',
+      'android.permission.health.WRITE_WEIGHT',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -30,6 +39,18 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     './plugins/withAsyncStorageSize',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthUpdateUsageDescription:
+          'Homestretch adds your workouts and weigh-ins to Health, so they count toward your activity and trends.',
+        NSHealthShareUsageDescription:
+          'Homestretch does not read your Health data. It only adds what you record in the app.',
+      },
+    ],
+    'react-native-health-connect',
+    './plugins/withHealthRationale',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: { apiBaseUrl: process.env.API_BASE_URL },

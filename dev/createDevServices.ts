@@ -8,13 +8,16 @@ import type { Services } from '@/services/services';
 
 import { FakeSecureStorage } from '../test/FakeSecureStorage';
 import { FakeSnackbar } from '../test/FakeSnackbar';
+import type { FakeHealthStore } from '../test/health/FakeHealthStore';
 import { SimulatedNetwork } from '../test/SimulatedNetwork';
 import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
 import { AdjustableClock } from './standIns/AdjustableClock';
+import { createDevHealthStore } from './standIns/createDevHealthStore';
 import { PreviewShareSheet } from './standIns/PreviewShareSheet';
 
 export interface DevServices extends Services {
   clock: AdjustableClock;
+  healthStore: FakeHealthStore;
   network: SimulatedNetwork;
   share: PreviewShareSheet;
   snackbar: FakeSnackbar;
@@ -44,6 +47,7 @@ export async function createDevServices(): Promise<DevServices> {
     appState: systemAppState,
     clock,
     generateId: randomUUID,
+    healthStore: await createDevHealthStore(AsyncStorage),
     httpAdapter: network.httpAdapter,
     network,
     secureStorage: new FakeSecureStorage(AsyncStorage),

@@ -8,12 +8,14 @@ import { FakeAppState } from './FakeAppState';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSnackbar } from './FakeSnackbar';
+import { FakeHealthStore } from './health/FakeHealthStore';
 import { MemoryStorage } from './MemoryStorage';
 import { SimulatedNetwork } from './SimulatedNetwork';
 
 export interface TestServices extends Services {
   server: InMemoryApi;
   appState: FakeAppState;
+  healthStore: FakeHealthStore;
   network: SimulatedNetwork;
   share: FakeShareSheet;
   snackbar: FakeSnackbar;
@@ -32,6 +34,7 @@ export function createTestServices({
     appState: new FakeAppState(),
     clock: systemClock,
     generateId: randomUUID,
+    healthStore: new FakeHealthStore(),
     httpAdapter: network.httpAdapter,
     network,
     secureStorage: new FakeSecureStorage(storage),

@@ -52,7 +52,9 @@ export function HealthSection({ services }: { services: DevServices }): ReactEle
       ))}
       <PanelButton
         label={grantedTypes.length > 0 ? 'Revoke access' : 'Grant access in settings'}
-        onPress={() => conditions.update({ grantedTypes: grantedTypes.length > 0 ? [] : ALL_TYPES })}
+        onPress={() =>
+          conditions.update({ grantedTypes: grantedTypes.length > 0 ? [] : ALL_TYPES })
+        }
       />
       <PanelButton
         label={isBusy ? 'Unlock store' : 'Lock store'}

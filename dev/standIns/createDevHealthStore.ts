@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { JsonStorage } from '@/storage/JsonStorage';
 
@@ -9,9 +7,7 @@ import type { HealthConditionsState } from '../../test/health/HealthConditions';
 /** A FakeHealthStore whose permissions and records outlive a reload, as a phone's store does. */
 export async function createDevHealthStore(backend: KeyValueStorage): Promise<FakeHealthStore> {
   const storage = new JsonStorage(backend, 'dev/health/');
-  const healthStore = new FakeHealthStore(
-    Platform.OS === 'android' ? 'Health Connect' : 'Apple Health',
-  );
+  const healthStore = new FakeHealthStore();
   const { conditions, records } = healthStore;
   conditions.update((await storage.read<HealthConditionsState>('conditions')) ?? {});
   records.setState((await storage.read<FakeHealthRecords>('records')) ?? {});

@@ -57,11 +57,17 @@ void test('Android declares both rationale intents', async () => {
 });
 
 void test('the generated MainActivity redirects both to the privacy screen, cold and warm', () => {
-  const activity = readFileSync('android/app/src/main/java/app/homestretch/MainActivity.kt', 'utf8');
+  const activity = readFileSync(
+    'android/app/src/main/java/app/homestretch/MainActivity.kt',
+    'utf8',
+  );
   for (const text of [...RATIONALE_ACTIONS, 'homestretch://privacy']) {
     assert.ok(activity.includes(`"${text}"`), text);
   }
-  assert.match(activity, /fun onCreate\([^}]*redirectHealthRationale\(intent\)[^}]*super\.onCreate/);
+  assert.match(
+    activity,
+    /fun onCreate\([^}]*redirectHealthRationale\(intent\)[^}]*super\.onCreate/,
+  );
   assert.match(activity, /redirectHealthRationale\(intent\)\s*super\.onNewIntent/);
   assert.equal(activity.match(/fun onNewIntent/g)?.length, 1);
 });

@@ -7,6 +7,7 @@ import { systemAppState } from '@/services/appState';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 
+import { createHealthStore } from './health/createHealthStore';
 import { nativeNetworkMonitor } from './network';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './share';
@@ -26,6 +27,7 @@ export function createNativeServices(): Services {
     appState: systemAppState,
     clock: systemClock,
     generateId: randomUUID,
+    healthStore: createHealthStore(),
     httpAdapter: getAdapter('xhr'),
     network: nativeNetworkMonitor,
     secureStorage: nativeSecureStorage,

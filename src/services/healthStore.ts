@@ -118,5 +118,8 @@ export function getActiveDurationMs({
   endMs,
   pauses,
 }: Pick<HealthWorkout, 'startMs' | 'endMs' | 'pauses'>): number {
-  return pauses.reduce((activeMs, pause) => activeMs - (pause.endMs - pause.startMs), endMs - startMs);
+  return pauses.reduce(
+    (activeMs, pause) => activeMs - (pause.endMs - pause.startMs),
+    endMs - startMs,
+  );
 }

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { AppStateMonitor } from './appState';
 import type { Clock } from './clock';
+import type { HealthStore } from './healthStore';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkMonitor } from './network';
 import type { SecureStorage } from './secureStorage';
@@ -15,6 +16,7 @@ export interface Services {
   clock: Clock;
   /** Returns a random UUID. */
   generateId: () => string;
+  healthStore: HealthStore;
   httpAdapter: AxiosAdapter;
   network: NetworkMonitor;
   secureStorage: SecureStorage;

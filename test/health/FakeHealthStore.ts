@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import {
@@ -20,11 +21,10 @@ export interface FakeHealthRecords {
 
 /** Records what is written. `conditions` makes it refuse, fail, lock or go missing on demand. */
 export class FakeHealthStore implements HealthStore {
+  readonly name = Platform.OS === 'android' ? 'Health Connect' : 'Apple Health';
   readonly conditions = new HealthConditions();
   readonly records = createStore<FakeHealthRecords>(() => ({ workouts: [], weighIns: [] }));
   openSettingsCount = 0;
-
-  constructor(readonly name: HealthStore['name']) {}
 
   async getAccess(): Promise<HealthAccess> {
     const { availability } = this.conditions.state;

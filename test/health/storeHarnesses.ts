@@ -51,7 +51,7 @@ export const STORE_HARNESSES: [name: string, createHarness: () => StoreHarness][
 ];
 
 function createFakeHarness(): StoreHarness {
-  const store = new FakeHealthStore('Apple Health');
+  const store = new FakeHealthStore();
   const readData = (id: string): StoredData => {
     const workouts = store.records.getState().workouts.filter((record) => record.id === id);
     const weighIns = store.records.getState().weighIns.filter((record) => record.id === id);

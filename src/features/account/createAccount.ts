@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/ApiClient';
 import { QueryCache } from '@/api/queryCache';
 import type { User } from '@/api/types';
+import { HealthSyncService } from '@/features/health/HealthSyncService';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Services } from '@/services/services';
 import { createRootStorage, type JsonStorage } from '@/storage/JsonStorage';
@@ -21,6 +22,7 @@ export interface Account extends AccountLifecycle {
   uploadQueue: UploadQueue;
   profile: ProfileRepository;
   workouts: WorkoutRepository;
+  health: HealthSyncService;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
 }
@@ -36,9 +38,15 @@ export async function createAccount(
   const queryCache = new QueryCache(storage);
   const profile = new ProfileRepository(storage, api, uploadQueue, user.profile);
   const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
+  const health = new HealthSyncService(storage.createScope('health'), services, workouts);
 
   // Modules load in this order, so each can rely on those before it.
-  const lifecycle = await startModules(services, uploadQueue, [queryCache, profile, workouts]);
+  const lifecycle = await startModules(services, uploadQueue, [
+    queryCache,
+    profile,
+    workouts,
+    health,
+  ]);
 
   return {
     ...lifecycle,
@@ -50,6 +58,7 @@ export async function createAccount(
     uploadQueue,
     profile,
     workouts,
+    health,
     waitUntilIdle: () => Promise.resolve(),
   };
 }

@@ -18,7 +18,12 @@ import { explainSharing, PERMISSION_PATHS } from './healthMessages';
 import { useCategoryState, useHealthAction } from './useHealthSync';
 
 const CATEGORIES = {
-  workouts: { title: 'Workouts', subtitle: 'Added when you finish', icon: HeartPulse, tone: 'heartRate' },
+  workouts: {
+    title: 'Workouts',
+    subtitle: 'Added when you finish',
+    icon: HeartPulse,
+    tone: 'heartRate',
+  },
   weighIns: { title: 'Weigh-ins', subtitle: 'Weight and body fat', icon: Weight, tone: 'scale' },
 } as const;
 
