@@ -1,0 +1,51 @@
+import type { Sample } from '@/api/types';
+import type { ConnectionState, ResistanceRange } from '@/bluetooth/connectionLease';
+
+import type { PauseReason } from './recorder/PauseTracker';
+import type { LoggedSet } from './recorder/StrengthLog';
+import type { WorkoutTotals } from './recorder/TotalsAccumulator';
+import type { Readings } from './recorder/WorkoutRecorder';
+import type { WorkoutSetup, WorkoutTarget } from './workoutSetup';
+
+/**
+ * - `reconnecting`: the link was open earlier in this workout.
+ * - `silent`: connected, but no measurement has arrived for 5 s.
+ */
+export type EquipmentState = ConnectionState | 'reconnecting' | 'silent';
+
+/** An immutable snapshot of the running workout, for Live and any other display. */
+export interface LiveWorkout {
+  id: string;
+  setup: WorkoutSetup;
+  /** Null while recording. */
+  pauseReason: PauseReason | null;
+  totals: WorkoutTotals;
+  readings: Readings;
+  /** The samples of the last active minute, oldest first. */
+  recentSamples: Sample[];
+
+  deviceName: string | null;
+  equipmentState: EquipmentState;
+  /** True once a disconnection has lasted 30 s, until `keepReconnecting` is called. */
+  hasReconnectionTimedOut: boolean;
+  /** Null unless the machine accepts resistance commands. */
+  resistanceRange: ResistanceRange | null;
+  resistanceLevel: number | null;
+
+  sets: readonly LoggedSet[];
+  exercise: string;
+  countedReps: number;
+  reportedLoadKg: number | null;
+  /** Seconds since the latest set; null before the first set and during a counted set. */
+  restSec: number | null;
+
+  /** True while the latest checkpoint could not be written. */
+  hasCheckpointFailed: boolean;
+}
+
+/** Returns the total that `target` measures, in the unit of `target.value`. */
+export function getTargetTotal(target: WorkoutTarget, totals: WorkoutTotals): number {
+  return { time: totals.durationSec, distance: totals.distanceM, kcal: totals.kcal ?? 0 }[
+    target.kind
+  ];
+}
