@@ -10,12 +10,18 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#0A6CE0',
+    },
     // A restored backup would hold upload and health state that belongs to another phone.
     allowBackup: false,
     permissions: [
@@ -36,6 +42,16 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: '#F4F6F8',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#000000' },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0A6CE0' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     './plugins/withAsyncStorageSize',

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { DeviceKind } from '@/units/equipment';
+import type { DeviceKind } from '@/api/types';
 
 import { Icon, type IconComponent } from './Icon';
 

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useGoBack } from './useGoBack';
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -21,13 +21,7 @@ export type ScreenHeaderProps = {
 };
 
 export function NavigationBar({ backButton, onBack, action }: ScreenHeaderProps): ReactElement {
-  const router = useRouter();
-
-  function goBack(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace('/');
-  }
-
+  const goBack = useGoBack();
   return (
     <Row justify="space-between">
       <IconButton

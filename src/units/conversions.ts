@@ -1,7 +1,6 @@
-export type WeightUnit = 'kg' | 'lb' | 'st';
+import type { DistanceUnit, WeightUnit } from '@/api/types';
+
 export type LoadUnit = 'kg' | 'lb';
-export type DistanceUnit = 'km' | 'mi';
-export type HeightUnit = 'cm' | 'ftIn';
 
 const KG_PER_LB = 0.45359237;
 const CM_PER_INCH = 2.54;

@@ -1,5 +1,4 @@
-export type Equipment = 'bike' | 'rower' | 'ski' | 'elliptical' | 'dumbbell';
-export type DeviceKind = Equipment | 'scale' | 'hrm' | 'watch';
+import type { DeviceKind, Equipment } from '@/api/types';
 
 /** In display order. */
 export const EQUIPMENT_KINDS: readonly Equipment[] = [

@@ -1,4 +1,6 @@
-import { convertToKg, LB_PER_STONE, type WeightUnit } from './conversions';
+import type { WeightUnit } from '@/api/types';
+
+import { convertToKg, LB_PER_STONE } from './conversions';
 
 /** The parsed value, or a message for the member that names the cause. */
 export type ParseResult<Value> =

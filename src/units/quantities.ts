@@ -1,3 +1,5 @@
+import type { DistanceUnit, HeightUnit, WeightUnit } from '@/api/types';
+
 import {
   convertFromKg,
   convertFromMeters,
@@ -6,9 +8,6 @@ import {
   getLoadUnit,
   splitFeet,
   splitStone,
-  type DistanceUnit,
-  type HeightUnit,
-  type WeightUnit,
 } from './conversions';
 
 /** A displayed amount. It has two parts for compound units such as "11 st 5 lb". */

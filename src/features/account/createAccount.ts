@@ -4,6 +4,7 @@ import type { ApiClient } from '@/api/ApiClient';
 import { QueryCache } from '@/api/queryCache';
 import type { User } from '@/api/types';
 import { HealthSyncService } from '@/features/health/HealthSyncService';
+import { PersonalBestRepository } from '@/features/personalBests/PersonalBestRepository';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Services } from '@/services/services';
 import { createRootStorage, type JsonStorage } from '@/storage/JsonStorage';
@@ -22,6 +23,7 @@ export interface Account extends AccountLifecycle {
   uploadQueue: UploadQueue;
   profile: ProfileRepository;
   workouts: WorkoutRepository;
+  personalBests: PersonalBestRepository;
   health: HealthSyncService;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
@@ -38,6 +40,7 @@ export async function createAccount(
   const queryCache = new QueryCache(storage);
   const profile = new ProfileRepository(storage, api, uploadQueue, user.profile);
   const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
+  const personalBests = new PersonalBestRepository(storage, workouts);
   const health = new HealthSyncService(storage.createScope('health'), services, workouts);
 
   // Modules load in this order, so each can rely on those before it.
@@ -58,6 +61,7 @@ export async function createAccount(
     uploadQueue,
     profile,
     workouts,
+    personalBests,
     health,
     waitUntilIdle: () => Promise.resolve(),
   };

@@ -1,0 +1,1 @@
+export { IdentityStep as default } from '@/features/onboarding/ProfileSteps';

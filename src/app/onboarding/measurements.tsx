@@ -1,0 +1,1 @@
+export { MeasurementsStep as default } from '@/features/onboarding/ProfileSteps';

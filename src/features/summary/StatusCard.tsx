@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import type { WorkoutSession } from '@/api/types';
+import { RowGroup } from '@/components/RowGroup';
+
+import { BackupRow } from './BackupRow';
+
+/** Where the workout is stored, one row per destination. */
+export function StatusCard({ workout }: { workout: WorkoutSession }): ReactElement {
+  return (
+    <RowGroup>
+      <BackupRow workoutId={workout.id} />
+    </RowGroup>
+  );
+}
