@@ -18,7 +18,6 @@ export const CharacteristicUuid = {
   indoorBikeData: normalizeUuid('2ad2'),
   rowerData: normalizeUuid('2ad1'),
   crossTrainerData: normalizeUuid('2ace'),
-  treadmillData: normalizeUuid('2acd'),
   machineFeature: normalizeUuid('2acc'),
   resistanceRange: normalizeUuid('2ad6'),
   machineControlPoint: normalizeUuid('2ad9'),
@@ -32,6 +31,7 @@ export const CharacteristicUuid = {
   gender: normalizeUuid('2a8c'),
   dateOfBirth: normalizeUuid('2a85'),
   height: normalizeUuid('2a8e'),
+  dateTime: normalizeUuid('2a08'),
   currentTime: normalizeUuid('2a2b'),
   dumbbellData: '8d5c0002-6f3a-4b7e-9c21-4e0b7a52d1f6',
 } as const;

@@ -26,6 +26,11 @@ export function readSigned(bytes: Uint8Array): number {
   return value >= valueCount / 2 ? value - valueCount : value;
 }
 
+/** Returns `value` as little-endian bytes, in two's complement if it is negative. */
+export function encodeInteger(value: number, byteCount: number): number[] {
+  return Array.from({ length: byteCount }, (_, index) => (Math.round(value) >> (8 * index)) & 0xff);
+}
+
 export function isBitSet(flags: number, bit: number): boolean {
   return ((flags >>> bit) & 1) === 1;
 }

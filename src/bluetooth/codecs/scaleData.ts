@@ -1,8 +1,9 @@
+import { convertToKg } from '@/units/conversions';
+
 import type { Measurement } from '../measurement';
 import { decodeFields, isBitSet, readUnsigned, type Field } from './fieldLayout';
 
 const IMPERIAL_BIT = 0;
-const KG_PER_LB = 0.45359237;
 const MEASUREMENT_FAILED = 0xffff;
 const UNKNOWN_USER_INDEX = 0xff;
 
@@ -24,7 +25,7 @@ const ORIGIN_FIELDS: readonly Field[] = [
 
 /** A wire unit of mass is 0.005 kg or 0.01 lb. */
 function getWireUnitsPerKg(flags: number): number {
-  return isBitSet(flags, IMPERIAL_BIT) ? 100 / KG_PER_LB : 200;
+  return isBitSet(flags, IMPERIAL_BIT) ? 1 / convertToKg(0.01, 'lb') : 200;
 }
 
 export function decodeWeightMeasurement(bytes: Uint8Array): Measurement {
