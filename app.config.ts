@@ -56,6 +56,15 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     './plugins/withAsyncStorageSize',
     [
+      'react-native-ble-plx',
+      {
+        modes: ['central'],
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Homestretch uses Bluetooth to connect to your equipment and record your workouts.',
+      },
+    ],
+    [
       '@kingstinct/react-native-healthkit',
       {
         background: false,

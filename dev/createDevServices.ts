@@ -11,11 +11,13 @@ import { FakeSnackbar } from '../test/FakeSnackbar';
 import type { FakeHealthStore } from '../test/health/FakeHealthStore';
 import { SimulatedNetwork } from '../test/SimulatedNetwork';
 import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
+import { SimulatedCentral } from './simulators/SimulatedCentral';
 import { AdjustableClock } from './standIns/AdjustableClock';
 import { createDevHealthStore } from './standIns/createDevHealthStore';
 import { PreviewShareSheet } from './standIns/PreviewShareSheet';
 
 export interface DevServices extends Services {
+  bluetooth: SimulatedCentral;
   clock: AdjustableClock;
   healthStore: FakeHealthStore;
   network: SimulatedNetwork;
@@ -45,6 +47,7 @@ export async function createDevServices(): Promise<DevServices> {
   return {
     apiBaseUrl: settings.apiBaseUrl ?? getDefaultApiBaseUrl(),
     appState: systemAppState,
+    bluetooth: new SimulatedCentral(clock),
     clock,
     generateId: randomUUID,
     healthStore: await createDevHealthStore(AsyncStorage),

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 
+import { SimulatedCentral } from '../dev/simulators/SimulatedCentral';
 import { InMemoryApi } from './api/InMemoryApi';
 import { FakeAppState } from './FakeAppState';
 import { FakeSecureStorage } from './FakeSecureStorage';
@@ -15,6 +16,7 @@ import { SimulatedNetwork } from './SimulatedNetwork';
 export interface TestServices extends Services {
   server: InMemoryApi;
   appState: FakeAppState;
+  bluetooth: SimulatedCentral;
   healthStore: FakeHealthStore;
   network: SimulatedNetwork;
   share: FakeShareSheet;
@@ -32,6 +34,7 @@ export function createTestServices({
     server,
     apiBaseUrl: 'https://api.homestretch.test',
     appState: new FakeAppState(),
+    bluetooth: new SimulatedCentral(systemClock),
     clock: systemClock,
     generateId: randomUUID,
     healthStore: new FakeHealthStore(),

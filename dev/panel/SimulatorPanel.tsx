@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
+import { BluetoothSection } from './BluetoothSection';
 import { HealthSection } from './HealthSection';
 import { PhoneSection } from './PhoneSection';
 import { SignInSection } from './SignInSection';
@@ -16,6 +17,7 @@ export function SimulatorPanel({ services }: { services: DevServices }): ReactEl
         <ScrollView style={styles.drawer} contentContainerStyle={styles.sections}>
           <SignInSection services={services} />
           <PhoneSection services={services} />
+          <BluetoothSection services={services} />
           <HealthSection services={services} />
         </ScrollView>
       )}

@@ -6,8 +6,10 @@ import { randomUUID } from 'expo-crypto';
 import { systemAppState } from '@/services/appState';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
+import { createRootStorage } from '@/storage/JsonStorage';
 
 import { createHealthStore } from './health/createHealthStore';
+import { BlePlxCentral } from './bluetooth/BlePlxCentral';
 import { nativeNetworkMonitor } from './network';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './share';
@@ -25,6 +27,7 @@ export function createNativeServices(): Services {
   return {
     apiBaseUrl: getApiBaseUrl(),
     appState: systemAppState,
+    bluetooth: new BlePlxCentral(createRootStorage(AsyncStorage), systemAppState),
     clock: systemClock,
     generateId: randomUUID,
     healthStore: createHealthStore(),

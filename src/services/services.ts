@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { AppStateMonitor } from './appState';
+import type { BluetoothCentral } from './bluetoothCentral';
 import type { Clock } from './clock';
 import type { HealthStore } from './healthStore';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -13,6 +14,7 @@ import type { Snackbar } from './snackbar';
 export interface Services {
   apiBaseUrl: string;
   appState: AppStateMonitor;
+  bluetooth: BluetoothCentral;
   clock: Clock;
   /** Returns a random UUID. */
   generateId: () => string;

@@ -1,3 +1,4 @@
+import { addDeviceRoutes, addManualRoutes } from './deviceRoutes';
 import { HttpRouter } from './HttpRouter';
 import { UserDirectory } from './UserDirectory';
 import { addWorkoutRoutes } from './workoutRoutes';
@@ -5,5 +6,7 @@ import { addWorkoutRoutes } from './workoutRoutes';
 /** The server's routes in memory. Each field holds one domain's data for tests to seed and read. */
 export class InMemoryApi extends HttpRouter {
   readonly users = new UserDirectory(this);
+  readonly devices = addDeviceRoutes(this, this.users);
+  readonly manuals = addManualRoutes(this);
   readonly workouts = addWorkoutRoutes(this, this.users);
 }

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/ApiClient';
 import { QueryCache } from '@/api/queryCache';
 import type { User } from '@/api/types';
+import { DeviceManager } from '@/features/devices/DeviceManager';
 import { HealthSyncService } from '@/features/health/HealthSyncService';
 import { PersonalBestRepository } from '@/features/personalBests/PersonalBestRepository';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
@@ -22,6 +23,7 @@ export interface Account extends AccountLifecycle {
   queryClient: QueryClient;
   uploadQueue: UploadQueue;
   profile: ProfileRepository;
+  devices: DeviceManager;
   workouts: WorkoutRepository;
   personalBests: PersonalBestRepository;
   health: HealthSyncService;
@@ -39,6 +41,7 @@ export async function createAccount(
   const uploadQueue = new UploadQueue(storage.createScope('uploads'), services.clock);
   const queryCache = new QueryCache(storage);
   const profile = new ProfileRepository(storage, api, uploadQueue, user.profile);
+  const devices = new DeviceManager(services, storage.createScope('devices'), api, uploadQueue);
   const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
   const personalBests = new PersonalBestRepository(storage, workouts);
   const health = new HealthSyncService(storage.createScope('health'), services, workouts);
@@ -47,6 +50,7 @@ export async function createAccount(
   const lifecycle = await startModules(services, uploadQueue, [
     queryCache,
     profile,
+    devices,
     workouts,
     health,
   ]);
@@ -60,6 +64,7 @@ export async function createAccount(
     queryClient: queryCache.client,
     uploadQueue,
     profile,
+    devices,
     workouts,
     personalBests,
     health,
