@@ -3,6 +3,7 @@
 Requests really commit, so that tests can exercise locks and concurrent transactions.
 """
 
+import socket
 from contextlib import contextmanager
 from uuid import uuid4
 
@@ -136,3 +137,11 @@ def other_member(create_member):
 def catalogue(db_session, clock):
     load_catalogue(db_session, clock.now())
     db_session.commit()
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that this test holds without listening, so connections are refused."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]

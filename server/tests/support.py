@@ -1,9 +1,14 @@
+import socket
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import partialmethod
+from threading import Barrier
 from uuid import UUID
 
 from fastapi.testclient import TestClient
+
+from dev.fakes import extract_code
 
 # A Wednesday.
 INITIAL_TIME = datetime(2026, 3, 11, 12, tzinfo=UTC)
@@ -45,3 +50,31 @@ class Member:
 def get_error(response):
     """Return the status and error code of `response`."""
     return response.status_code, response.json()["code"]
+
+
+def request_code(client, mailer, email):
+    """Request a sign-in code and return it."""
+    client.post("/auth/email/request", json={"email": email}).raise_for_status()
+    return extract_code(mailer.sent_mails[-1])
+
+
+def verify_code(client, email, code):
+    return client.post("/auth/email/verify", json={"email": email, "code": code})
+
+
+def run_concurrently(*functions):
+    """Call each function in its own thread, all at the same moment, and return their results."""
+    barrier = Barrier(len(functions))
+
+    def run(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run, functions))
+
+
+def find_free_port():
+    with socket.socket() as server_socket:
+        server_socket.bind(("127.0.0.1", 0))
+        return server_socket.getsockname()[1]

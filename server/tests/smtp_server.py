@@ -1,0 +1,26 @@
+from contextlib import contextmanager
+from email import message_from_bytes, policy
+
+from aiosmtpd.controller import Controller
+
+from tests.support import find_free_port
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.messages = []
+        self.reply = "250 OK"
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return self.reply
+
+
+@contextmanager
+def run_smtp_server():
+    controller = Controller(RecordingHandler(), "127.0.0.1", find_free_port(), ready_timeout=30)
+    controller.start()
+    try:
+        yield controller
+    finally:
+        controller.stop()

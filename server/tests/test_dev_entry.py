@@ -1,0 +1,63 @@
+from datetime import timedelta
+
+import pytest
+from sqlmodel import select
+
+from dev.app import create_dev_app
+from dev.demo import seed
+from homestretch.workouts.models import WorkoutSessionRow
+from tests.factories import build_profile
+from tests.member_data import dump_tables
+from tests.support import INITIAL_TIME, verify_code
+
+
+@pytest.fixture
+def app(settings):
+    return create_dev_app(settings)
+
+
+@pytest.fixture
+def seed_at(db_session, monkeypatch):
+    """Return a function that seeds a shortened history."""
+    monkeypatch.setattr(seed, "HISTORY_DAY_COUNT", 4)
+    monkeypatch.setattr(seed, "MEMBER_NAMES", seed.MEMBER_NAMES[:2])
+
+    def seed_at(now):
+        seed.seed_database(db_session, now)
+        db_session.commit()
+
+    return seed_at
+
+
+def test_latest_code_of_an_address_signs_in(client):
+    for email in ("first@homestretch.test", "second@homestretch.test"):
+        client.post("/auth/email/request", json={"email": email})
+
+    latest = client.get("/dev/sign-in-code", params={"email": "First@homestretch.test"}).json()
+
+    assert verify_code(client, "first@homestretch.test", latest["code"]).status_code == 200
+
+
+def test_dev_sign_in_creates_the_account_with_its_profile(client):
+    login = {"email": "rider@homestretch.test", "profile": build_profile()}
+
+    assert client.post("/dev/sign-in", json=login).json()["user"]["profile"] == login["profile"]
+
+
+def test_repeated_seed_changes_nothing(seed_at, engine):
+    seed_at(INITIAL_TIME)
+    expected_rows = dump_tables(engine)
+
+    seed_at(INITIAL_TIME)
+
+    assert dump_tables(engine) == expected_rows
+
+
+def test_seed_at_the_start_of_a_week_gives_each_member_a_workout(seed_at, db_session):
+    seed_at(INITIAL_TIME)
+    week_start = INITIAL_TIME + timedelta(days=4, hours=12)
+
+    seed_at(week_start + timedelta(minutes=1))
+
+    query = select(WorkoutSessionRow.user_id).where(WorkoutSessionRow.started_at >= week_start)
+    assert len(set(db_session.exec(query))) == len(seed.MEMBER_NAMES)

@@ -1,0 +1,46 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from tests.factories import build_profile
+from tests.support import get_error
+
+
+def test_saved_profile_replaces_the_previous_one(member):
+    profile = build_profile(displayName="Zoë 🚲", weightUnit="st", heightUnit="ftIn")
+
+    assert member.put("/me", json=profile).json()["profile"] == profile
+    assert member.get("/me").json()["profile"] == profile
+
+
+def test_display_name_is_trimmed(member):
+    response = member.put("/me", json=build_profile(displayName=" Alex \n"))
+
+    assert response.json()["profile"]["displayName"] == "Alex"
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
+    [
+        ("displayName", " A "),
+        ("displayName", "A" * 31),
+        ("displayName", "Al\x00ex"),
+        ("heightCm", 99.9),
+        ("heightCm", 250.1),
+        ("birthYear", 1899),
+        ("birthYear", 2011),
+        ("goal", "fame"),
+        ("sex", None),
+    ],
+)
+def test_invalid_field_is_named(member, field_name, value):
+    response = member.put("/me", json=build_profile(**{field_name: value}))
+
+    assert get_error(response) == (422, "invalid_request")
+    assert field_name in response.json()["message"]
+
+
+def test_minimum_age_follows_the_earliest_time_zone(create_member, clock):
+    clock.time = datetime(2026, 12, 31, 12, tzinfo=UTC)
+
+    assert create_member().put("/me", json=build_profile(birthYear=2011)).status_code == 200

@@ -1,0 +1,91 @@
+import asyncio
+
+import pytest
+from redis import Redis
+
+from homestretch.jobs.queue import JobName
+from homestretch.jobs.worker import create_worker, sweep_database
+from tests.member_data import dump_tables
+from tests.support import request_code
+
+
+@pytest.fixture
+def run_worker(engine, settings, clock):
+    """Return a function that runs a real worker until its queue is empty."""
+
+    async def run(has_sweep):
+        worker = create_worker(
+            engine, settings, clock, burst=True, poll_delay=0.01, handle_signals=False
+        )
+        if not has_sweep:
+            worker.cron_jobs.clear()
+        await worker.async_run()
+        await worker.pool.aclose()
+
+    return lambda *, has_sweep: asyncio.run(run(has_sweep))
+
+
+def delete_redis_keys(settings):
+    """Has the effect on this test's keys of a Redis restart without persistence."""
+    with Redis.from_url(settings.redis_url) as redis:
+        redis.delete(*redis.scan_iter(f"*{settings.redis_key_prefix}*", count=10_000))
+
+
+def test_each_export_request_enqueues_its_job(member, run_worker):
+    for _ in range(2):
+        member.post("/me/export")
+
+        run_worker(has_sweep=False)
+
+        assert member.get("/me/export").json()["state"] == "ready"
+
+
+def test_deletion_request_enqueues_its_job(member, run_worker, engine):
+    member.delete("/me")
+
+    run_worker(has_sweep=False)
+
+    assert dump_tables(engine)["user_account"] == set()
+
+
+def test_sweep_restarts_jobs_that_redis_lost(member, other_member, run_worker, engine, settings):
+    member.post("/me/export")
+    other_member.delete("/me")
+    delete_redis_keys(settings)
+
+    run_worker(has_sweep=True)
+
+    assert member.get("/me/export").json()["state"] == "ready"
+    assert len(dump_tables(engine)["user_account"]) == 1
+
+
+def test_sweep_lists_only_unfinished_jobs(
+    member, other_member, run_worker, engine, settings, clock
+):
+    other_member.post("/me/export")
+    run_worker(has_sweep=False)
+    member.post("/me/export")
+
+    assert sweep_database(engine, settings, clock) == [(JobName.BUILD_EXPORT, member.id)]
+
+
+def test_sweep_deletes_only_expired_codes(client, mailer, engine, settings, clock):
+    request_code(client, mailer, "expired@example.com")
+    clock.advance(minutes=10)
+    request_code(client, mailer, "current@example.com")
+
+    sweep_database(engine, settings, clock)
+
+    (row,) = dump_tables(engine)["sign_in_code"]
+    assert "current@example.com" in row
+
+
+def test_sweep_deletes_only_expired_auth_sessions(create_member, engine, settings, clock):
+    create_member()
+    clock.advance(days=90)
+    current_member = create_member()
+
+    sweep_database(engine, settings, clock)
+
+    (row,) = dump_tables(engine)["auth_session"]
+    assert str(current_member.id) in row
