@@ -8,7 +8,7 @@ from redis import Redis, RedisError
 
 from dev.app import create_dev_app
 from dev.content import seed_content
-from dev.databases import create_database, drop_database
+from dev.databases import create_database, delete_redis_keys, drop_database
 from dev.demo.seed import seed_database
 from dev.settings import load_dev_settings
 from homestretch.clock import SystemClock
@@ -37,7 +37,7 @@ def prepare_database(reset: bool = False) -> None:
     with explain_connection_errors():
         Redis.from_url(settings.redis_url, socket_timeout=3).ping()
         if reset:
-            drop_database(settings.database_url)
+            drop_dev_database()
         with suppress(psycopg.errors.DuplicateDatabase):
             create_database(settings.database_url)
     engine = create_database_engine(settings.database_url)
@@ -50,9 +50,10 @@ def prepare_database(reset: bool = False) -> None:
 
 @cli.command("drop")
 def drop_dev_database() -> None:
-    """Drop the database."""
+    """Drop the database and delete the Redis keys under REDIS_KEY_PREFIX."""
     with explain_connection_errors():
         drop_database(settings.database_url)
+        delete_redis_keys(settings)
 
 
 @cli.command("api")

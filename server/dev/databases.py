@@ -1,12 +1,14 @@
-"""Creates and drops whole databases, for development and tests."""
+"""Creates and drops whole databases and Redis namespaces, for development and tests."""
 
 import os
 
 import psycopg
 from psycopg import sql
+from redis import Redis
 from sqlalchemy import make_url
 
 from homestretch.database import CONNECT_TIMEOUT_SEC
+from homestretch.settings import Settings
 
 DATABASE_URL = os.environ.get(
     "DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/homestretch_dev"
@@ -34,3 +36,12 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     execute_database_statement(database_url, sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+
+
+def delete_redis_keys(settings: Settings) -> None:
+    # arq puts a prefix of its own before each job id.
+    patterns = [settings.build_redis_key("*"), f"arq:*:{settings.build_redis_key('*')}"]
+    with Redis.from_url(settings.redis_url) as redis:
+        for pattern in patterns:
+            for key in redis.scan_iter(pattern, count=10_000):
+                redis.delete(key)

@@ -9,12 +9,12 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from redis import Redis
 
 from dev.databases import (
     DATABASE_URL,
     REDIS_URL,
     create_database,
+    delete_redis_keys,
     drop_database,
     replace_database_name,
 )
@@ -67,9 +67,7 @@ def settings(engine, database_url, tmp_path):
     with engine.begin() as connection:
         for table in reversed(metadata.sorted_tables):
             connection.execute(table.delete())
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"*{settings.redis_key_prefix}*", count=10_000):
-            redis.delete(key)
+    delete_redis_keys(settings)
 
 
 @pytest.fixture

@@ -1,8 +1,8 @@
 import asyncio
 
 import pytest
-from redis import Redis
 
+from dev.databases import delete_redis_keys
 from homestretch.jobs.queue import JobName
 from homestretch.jobs.worker import create_worker, sweep_database
 from tests.member_data import dump_tables
@@ -23,12 +23,6 @@ def run_worker(engine, settings, clock):
         await worker.pool.aclose()
 
     return lambda *, has_sweep: asyncio.run(run(has_sweep))
-
-
-def delete_redis_keys(settings):
-    """Has the effect on this test's keys of a Redis restart without persistence."""
-    with Redis.from_url(settings.redis_url) as redis:
-        redis.delete(*redis.scan_iter(f"*{settings.redis_key_prefix}*", count=10_000))
 
 
 def test_each_export_request_enqueues_its_job(member, run_worker):
