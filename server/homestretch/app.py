@@ -19,6 +19,7 @@ from homestretch.error_handlers import PayloadTooLargeMiddleware, install_error_
 from homestretch.errors import ErrorResponse
 from homestretch.exports.router import router as exports_router
 from homestretch.health.router import router as health_router
+from homestretch.leaderboards.router import router as leaderboards_router
 from homestretch.mail import Mailer
 from homestretch.manuals.router import router as manuals_router
 from homestretch.plans.router import router as plans_router
@@ -44,6 +45,7 @@ API_ROUTERS = [
     plans_router,
     manuals_router,
     enrollments_router,
+    leaderboards_router,
 ]
 
 

@@ -8,6 +8,7 @@ import homestretch.classes.models
 import homestretch.devices.models
 import homestretch.enrollments.models
 import homestretch.exports.models
+import homestretch.leaderboards.models
 import homestretch.manuals.models
 import homestretch.plans.models
 import homestretch.push.models

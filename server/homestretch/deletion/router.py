@@ -1,14 +1,15 @@
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter, BackgroundTasks, Depends
 
 from homestretch.auth.dependencies import CurrentUser
 from homestretch.deletion import service
 from homestretch.dependencies import AppResources, DbSession, Now
 from homestretch.jobs.queue import JobName, try_enqueue_job
+from homestretch.leaderboards.dependencies import publish_board_changes
 
 router = APIRouter(prefix="/me", tags=["users"])
 
 
-@router.delete("", status_code=204)
+@router.delete("", status_code=204, dependencies=[Depends(publish_board_changes)])
 def delete_user(
     db_session: DbSession,
     user: CurrentUser,

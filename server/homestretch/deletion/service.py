@@ -10,6 +10,7 @@ from sqlmodel import Session, col, delete, select
 from homestretch.auth.models import AuthSessionRow, PlatformIdentityRow, SignInCodeRow
 from homestretch.exports.service import get_archive_path
 from homestretch.jobs.locks import try_lock_user_files
+from homestretch.leaderboards.entries import delete_user_entries
 from homestretch.settings import Settings
 from homestretch.users.models import UserRow
 from homestretch.users.service import lock_user
@@ -23,6 +24,7 @@ def request_deletion(db_session: Session, user_id: UUID, now: datetime) -> None:
     db_session.exec(delete(SignInCodeRow).where(col(SignInCodeRow.email) == user.email))
     db_session.exec(delete(AuthSessionRow).where(col(AuthSessionRow.user_id) == user_id))
     db_session.exec(delete(PlatformIdentityRow).where(col(PlatformIdentityRow.user_id) == user_id))
+    delete_user_entries(db_session, user_id)
     user.email = None
     user.is_editor = False
     user.deletion_requested_at = now

@@ -23,6 +23,8 @@ FILE_NAME_BY_TABLE_NAME = {
     "workout_session": "workouts",
     "body_record": "body-records",
     "enrollment": "enrollments",
+    "leaderboard_score": "leaderboard-scores",
+    "leaderboard_entry": "leaderboard-entries",
     "tombstone": "deleted-records",
     "auth_session": "sign-ins",
     "platform_identity": "linked-accounts",

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, select
 
 from homestretch.errors import ApiError, ErrorCode, UnauthorizedError
+from homestretch.leaderboards.entries import apply_profile_change
 from homestretch.users.models import ProfileRow, UserRow
 from homestretch.users.schemas import Profile, User
 
@@ -52,4 +53,11 @@ def save_profile(db_session: Session, user_id: UUID, profile: Profile, now: date
     if profile.birth_year > max_birth_year:
         raise ApiError(ErrorCode.INVALID_REQUEST, f"birthYear must be at most {max_birth_year}")
     lock_user(db_session, user_id)
+    previous = db_session.get(ProfileRow, user_id)
+    if (
+        previous is None
+        or previous.display_name != profile.display_name
+        or previous.leaderboard_opt_in != profile.leaderboard_opt_in
+    ):
+        apply_profile_change(db_session, user_id, profile.leaderboard_opt_in)
     db_session.merge(ProfileRow(user_id=user_id, **profile.model_dump(by_alias=False)))

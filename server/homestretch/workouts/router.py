@@ -1,11 +1,12 @@
 import gzip
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 from sqlmodel import col
 
 from homestretch.auth.dependencies import CurrentUser
-from homestretch.dependencies import DbSession
+from homestretch.dependencies import DbSession, Now
+from homestretch.leaderboards.dependencies import publish_board_changes
 from homestretch.sync.pagination import DEFAULT_PAGE_SIZE, Cursor, PageLimit, list_page
 from homestretch.sync.schemas import MAX_CHANGE_COUNT, AfterRevision, ChangeLimit
 from homestretch.sync.service import list_changes
@@ -23,12 +24,12 @@ from homestretch.workouts.schemas import (
 router = APIRouter(prefix="/sessions", tags=["workouts"])
 
 
-@router.post("")
+@router.post("", dependencies=[Depends(publish_board_changes)])
 def create_workout(
-    upload: WorkoutSessionUpload, db_session: DbSession, user: CurrentUser
+    upload: WorkoutSessionUpload, db_session: DbSession, user: CurrentUser, now: Now
 ) -> WorkoutSession:
     """Idempotent by id. A repeat of a deleted workout succeeds and stores nothing."""
-    return WorkoutSession.model_validate(service.create_workout(db_session, user.id, upload))
+    return WorkoutSession.model_validate(service.create_workout(db_session, user.id, upload, now))
 
 
 @router.get("")
@@ -73,7 +74,7 @@ def get_workout_samples(
     return Response(gzip.decompress(data), media_type="application/json")
 
 
-@router.delete("/{session_id}", status_code=204)
+@router.delete("/{session_id}", status_code=204, dependencies=[Depends(publish_board_changes)])
 def delete_workout(session_id: UUID, db_session: DbSession, user: CurrentUser) -> None:
     """Also succeeds for an id that was never uploaded, and blocks its later upload."""
     service.delete_workout(db_session, user.id, session_id)

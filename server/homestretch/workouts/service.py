@@ -1,8 +1,10 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Session, select
 
 from homestretch.errors import NotFoundError
+from homestretch.leaderboards.entries import rank_workout, recompute_affected_weeks
 from homestretch.sync.service import create_record, delete_record
 from homestretch.workouts.models import WorkoutSamplesRow, WorkoutSessionRow
 from homestretch.workouts.samples import FORMAT_VERSION, compress_samples
@@ -12,9 +14,9 @@ JSON_FIELDS = {"pause_intervals", "strength_sets"}
 
 
 def create_workout(
-    db_session: Session, user_id: UUID, upload: WorkoutSessionUpload
+    db_session: Session, user_id: UUID, upload: WorkoutSessionUpload, now: datetime | None = None
 ) -> WorkoutSessionRow:
-    """Store `upload` unless its id is already stored or deleted."""
+    """Store and rank `upload` unless its id is already stored or deleted."""
     compressed_samples = compress_samples(upload.samples)
     row, is_created = create_record(
         db_session,
@@ -31,11 +33,14 @@ def create_workout(
                 session_id=row.id, format_version=FORMAT_VERSION, data=compressed_samples
             )
         )
+        rank_workout(db_session, user_id, upload, now or upload.started_at)
     return row
 
 
 def delete_workout(db_session: Session, user_id: UUID, session_id: UUID) -> None:
-    delete_record(db_session, WorkoutSessionRow, user_id, session_id)
+    row = delete_record(db_session, WorkoutSessionRow, user_id, session_id)
+    if row is not None:
+        recompute_affected_weeks(db_session, user_id, row.started_at)
 
 
 def get_compressed_samples(db_session: Session, user_id: UUID, session_id: UUID) -> bytes:
