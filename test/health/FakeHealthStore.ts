@@ -42,26 +42,26 @@ export class FakeHealthStore implements HealthStore {
   }
 
   async writeWorkout(workout: HealthWorkout): Promise<void> {
-    await this.mutateRecords('workouts', ({ workouts }) => {
-      const grantedWorkout = {
-        ...workout,
-        distanceM: this.conditions.isGranted('distance') ? workout.distanceM : null,
-        activeEnergyKcal: this.conditions.isGranted('activeEnergy')
-          ? workout.activeEnergyKcal
-          : null,
-        heartRateBpm: this.conditions.isGranted('heartRate') ? workout.heartRateBpm : [],
-        powerW: this.conditions.isGranted('power') ? workout.powerW : [],
-        cadenceRpm: this.conditions.isGranted('cadence') ? workout.cadenceRpm : [],
-      };
-      return { workouts: [...omitRecord(workouts, workout.id), grantedWorkout] };
-    });
+    const { permissions } = await this.getAccess();
+    const grantedWorkout = {
+      ...workout,
+      distanceM: permissions.distance ? workout.distanceM : null,
+      activeEnergyKcal: permissions.activeEnergy ? workout.activeEnergyKcal : null,
+      heartRateBpm: permissions.heartRate ? workout.heartRateBpm : [],
+      powerW: permissions.power ? workout.powerW : [],
+      cadenceRpm: permissions.cadence ? workout.cadenceRpm : [],
+    };
+    await this.mutateRecords('workouts', ({ workouts }) => ({
+      workouts: [...omitRecord(workouts, workout.id), grantedWorkout],
+    }));
   }
 
   async writeWeighIn(weighIn: HealthWeighIn): Promise<void> {
-    await this.mutateRecords('weighIns', ({ weighIns }) => {
-      const bodyFatPct = this.conditions.isGranted('bodyFat') ? weighIn.bodyFatPct : null;
-      return { weighIns: [...omitRecord(weighIns, weighIn.id), { ...weighIn, bodyFatPct }] };
-    });
+    const { permissions } = await this.getAccess();
+    const bodyFatPct = permissions.bodyFat ? weighIn.bodyFatPct : null;
+    await this.mutateRecords('weighIns', ({ weighIns }) => ({
+      weighIns: [...omitRecord(weighIns, weighIn.id), { ...weighIn, bodyFatPct }],
+    }));
   }
 
   async deleteRecord(category: HealthCategory, id: string): Promise<void> {

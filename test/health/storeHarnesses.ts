@@ -27,7 +27,8 @@ export interface StoredData {
 }
 
 export interface StoreHarness {
-  store: HealthStore;
+  /** Returns the adapter of a new app process, over the same stored data. */
+  createStore(): HealthStore;
   conditions: HealthConditions;
   readData(id: string): StoredData;
 }
@@ -68,7 +69,7 @@ function createFakeHarness(): StoreHarness {
       ),
     };
   };
-  return { store, conditions: store.conditions, readData };
+  return { createStore: () => store, conditions: store.conditions, readData };
 }
 
 function createHealthKitHarness(): StoreHarness {
@@ -92,7 +93,7 @@ function createHealthKitHarness(): StoreHarness {
       bodyFatPct: readSeries('BodyFatPercentage', 100),
     };
   };
-  return { store: new HealthKitStore(library), conditions: library.conditions, readData };
+  return { createStore: () => new HealthKitStore(library), conditions: library.conditions, readData };
 }
 
 function createHealthConnectHarness(androidVersion: number): StoreHarness {
@@ -126,7 +127,7 @@ function createHealthConnectHarness(androidVersion: number): StoreHarness {
       bodyFatPct: listRecords('BodyFat').map((record) => parsePoint(record, record.percentage)),
     };
   };
-  return { store: new HealthConnectStore(library), conditions: library.conditions, readData };
+  return { createStore: () => new HealthConnectStore(library), conditions: library.conditions, readData };
 }
 
 function describeWorkout(

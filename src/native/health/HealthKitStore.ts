@@ -93,25 +93,25 @@ export class HealthKitStore implements HealthStore {
   }
 
   deleteRecord(category: HealthCategory, id: string): Promise<void> {
-    return this.runExclusively(() => this.deleteTaggedObjects(category, id));
+    return this.runExclusively(async () =>
+      this.deleteTaggedObjects(await this.listWritableIdentifiers(category), id),
+    );
   }
 
   private async replaceWorkout(workout: HealthWorkout): Promise<void> {
-    await this.deleteTaggedObjects('workouts', workout.id);
-    const quantities = buildWorkoutQuantities(workout).filter((quantity) =>
-      this.isGranted(quantity.quantityType),
-    );
+    const writable = await this.listWritableIdentifiers('workouts');
+    await this.deleteTaggedObjects(writable, workout.id);
+    const isDistanceWritable = writable.includes(this.getDistanceIdentifier(workout));
+    const isEnergyWritable = writable.includes(IDENTIFIERS.activeEnergy[0]);
     // Without `totals`, the library takes the last sample of each kind as the workout's total.
     const totals = {
-      distance: this.isDistanceGranted(workout) ? (workout.distanceM ?? 0) : 0,
-      energyBurned: this.isGranted(IDENTIFIERS.activeEnergy[0])
-        ? (workout.activeEnergyKcal ?? 0)
-        : 0,
+      distance: isDistanceWritable ? (workout.distanceM ?? 0) : 0,
+      energyBurned: isEnergyWritable ? (workout.activeEnergyKcal ?? 0) : 0,
     };
     await this.library
       .saveWorkoutSample(
         ACTIVITY_TYPES[workout.equipment],
-        quantities,
+        buildWorkoutQuantities(workout).filter(({ quantityType }) => writable.includes(quantityType)),
         new Date(workout.startMs),
         new Date(workout.endMs),
         totals,
@@ -121,13 +121,14 @@ export class HealthKitStore implements HealthStore {
   }
 
   private async replaceWeighIn(weighIn: HealthWeighIn): Promise<void> {
-    await this.deleteTaggedObjects('weighIns', weighIn.id);
+    const writable = await this.listWritableIdentifiers('weighIns');
+    await this.deleteTaggedObjects(writable, weighIn.id);
     const time = new Date(weighIn.timeMs);
     const metadata = { [RECORD_ID_KEY]: weighIn.id, HKWasUserEntered: weighIn.isManualEntry };
     await this.library
       .saveQuantitySample(IDENTIFIERS.weight[0], 'kg', weighIn.weightKg, time, time, metadata)
       .catch(throwStoreError);
-    if (weighIn.bodyFatPct !== null && this.isGranted(IDENTIFIERS.bodyFat[0])) {
+    if (weighIn.bodyFatPct !== null && writable.includes(IDENTIFIERS.bodyFat[0])) {
       // HealthKit's "%" unit is a fraction from 0 to 1.
       const fraction = weighIn.bodyFatPct / 100;
       await this.library
@@ -136,27 +137,34 @@ export class HealthKitStore implements HealthStore {
     }
   }
 
-  private async deleteTaggedObjects(category: HealthCategory, id: string): Promise<void> {
-    assertCategoryGranted(await this.getAccess(), category);
+  private async deleteTaggedObjects(
+    identifiers: SampleTypeIdentifierWriteable[],
+    id: string,
+  ): Promise<void> {
     const metadata = {
       withMetadataKey: RECORD_ID_KEY,
       operatorType: ComparisonPredicateOperator.equalTo,
       value: id,
     };
-    for (const identifier of listIdentifiers(category)) {
-      if (!this.isGranted(identifier)) continue;
+    for (const identifier of identifiers) {
       await this.library.deleteObjects(identifier, { metadata }).catch((error: unknown) => {
         if (parseErrorCode(error) !== NO_DATA_ERROR_CODE) throwStoreError(error);
       });
     }
   }
 
+  /** Read once per operation, so that a revocation halfway fails it instead of shortening it. */
+  private async listWritableIdentifiers(
+    category: HealthCategory,
+  ): Promise<SampleTypeIdentifierWriteable[]> {
+    assertCategoryGranted(await this.getAccess(), category);
+    return listIdentifiers(category).filter((identifier) => this.isGranted(identifier));
+  }
+
   /** A total without a sample type of its own follows the cycling distance permission. */
-  private isDistanceGranted({ equipment }: HealthWorkout): boolean {
+  private getDistanceIdentifier({ equipment }: HealthWorkout): SampleTypeIdentifierWriteable {
     const identifier = DISTANCE_IDENTIFIERS[equipment];
-    return this.isGranted(
-      identifier && this.isSupported(identifier) ? identifier : IDENTIFIERS.distance[0],
-    );
+    return identifier && this.isSupported(identifier) ? identifier : IDENTIFIERS.distance[0];
   }
 
   private isSupported(identifier: SampleTypeIdentifierWriteable): boolean {

@@ -25,7 +25,12 @@ const expectedWeighInData = {
   bodyFatPct: [{ timeMs: START_MS, value: 22 }],
 };
 
-describe.each(STORE_HARNESSES)('%s', (_name, createHarness) => {
+describe.each(STORE_HARNESSES)('%s', (_name, createStoreHarness) => {
+  function createHarness() {
+    const harness = createStoreHarness();
+    return { ...harness, store: harness.createStore() };
+  }
+
   async function createGrantedHarness(refusedTypes = []) {
     const harness = createHarness();
     harness.conditions.update({ refusedTypes });
