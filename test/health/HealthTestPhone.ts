@@ -16,7 +16,10 @@ export class HealthTestPhone {
     this.conditions = services.healthStore.conditions;
   }
 
-  static async launch({ isConnected = true, services = createTestServices() } = {}): Promise<HealthTestPhone> {
+  static async launch({
+    isConnected = true,
+    services = createTestServices(),
+  } = {}): Promise<HealthTestPhone> {
     const phone = new HealthTestPhone(await openTestAccount(services), services);
     if (isConnected) await phone.account.health.connect('workouts');
     await jest.advanceTimersByTimeAsync(0);

@@ -93,7 +93,11 @@ function createHealthKitHarness(): StoreHarness {
       bodyFatPct: readSeries('BodyFatPercentage', 100),
     };
   };
-  return { createStore: () => new HealthKitStore(library), conditions: library.conditions, readData };
+  return {
+    createStore: () => new HealthKitStore(library),
+    conditions: library.conditions,
+    readData,
+  };
 }
 
 function createHealthConnectHarness(androidVersion: number): StoreHarness {
@@ -127,7 +131,11 @@ function createHealthConnectHarness(androidVersion: number): StoreHarness {
       bodyFatPct: listRecords('BodyFat').map((record) => parsePoint(record, record.percentage)),
     };
   };
-  return { createStore: () => new HealthConnectStore(library), conditions: library.conditions, readData };
+  return {
+    createStore: () => new HealthConnectStore(library),
+    conditions: library.conditions,
+    readData,
+  };
 }
 
 function describeWorkout(

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { HEALTH_DATA_TYPES } from '@/services/healthStore';
 
@@ -9,7 +9,11 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const ALL_RETRIES_MS = 40_000;
 
-async function renderHealthScreen({ conditions = {}, prepare, services = createTestServices() } = {}) {
+async function renderHealthScreen({
+  conditions = {},
+  prepare,
+  services = createTestServices(),
+} = {}) {
   services.healthStore.conditions.update(conditions);
   await renderApp({ url: '/settings/health', services, prepare });
   return services;
@@ -91,7 +95,7 @@ describe('missing permission', () => {
   it('turns on when the member returns with the permission', async () => {
     const { healthStore, appState } = await renderHealthScreen(refusal);
     healthStore.conditions.update({ grantedTypes: [...HEALTH_DATA_TYPES.workouts] });
-    appState.setForeground(true);
+    act(() => appState.setForeground(true));
     await advanceTime(0);
     expect(screen.getByRole('switch', { name: 'Workouts' })).toBeChecked();
   });
@@ -105,7 +109,7 @@ describe('missing permission', () => {
   it('notices a revocation on return to the app', async () => {
     const { healthStore, appState } = await renderHealthScreen({ prepare: connectWorkouts });
     healthStore.conditions.update({ grantedTypes: [] });
-    appState.setForeground(true);
+    act(() => appState.setForeground(true));
     await advanceTime(0);
     expect(screen.getByText('Allow access to add workouts')).toBeOnTheScreen();
   });

@@ -11,7 +11,10 @@ const PROPERTY_OPTIONS = { seed: 20270113, numRuns: 100 };
 
 const formatTime = (offsetSec) => new Date(START_MS + offsetSec * 1000).toISOString();
 const createSeries = (values) =>
-  [0, 1, 32].map((offsetSec, index) => ({ timeMs: START_MS + offsetSec * 1000, value: values[index] }));
+  [0, 1, 32].map((offsetSec, index) => ({
+    timeMs: START_MS + offsetSec * 1000,
+    value: values[index],
+  }));
 
 const SCENARIOS = [
   {

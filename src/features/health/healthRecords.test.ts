@@ -144,6 +144,8 @@ describe('buildHealthWeighIn', () => {
   });
 
   it('marks a manual entry', () => {
-    expect(buildHealthWeighIn(createWeighIn({ source: 'manual' }), NOW_MS).isManualEntry).toBe(true);
+    expect(buildHealthWeighIn(createWeighIn({ source: 'manual' }), NOW_MS).isManualEntry).toBe(
+      true,
+    );
   });
 });

@@ -8,18 +8,22 @@ it('opens from a link while signed out, and names the health store', async () =>
 });
 
 it.each([
-  [false, '/sign-in'],
-  [true, '/'],
-])('leads into the app after a cold start with signIn=%s', async (signIn, pathname) => {
-  await renderApp({ url: '/privacy', signIn });
+  ['/sign-in', { signIn: false }],
+  ['/onboarding', { profile: null }],
+  ['/', {}],
+])('leads to %s after a cold start with %j', async (pathname, options) => {
+  await renderApp({ url: '/privacy', ...options });
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   await advanceTime(0);
   expect(screen).toHavePathname(pathname);
 });
 
-it('opens from the Health screen', async () => {
-  await renderApp({ url: '/settings/health' });
-  fireEvent.press(screen.getByRole('button', { name: 'How we use your data' }));
-  await advanceTime(0);
-  expect(screen).toHavePathname('/privacy');
-});
+it.each([{ url: '/settings/health' }, { url: '/sign-in', signIn: false }])(
+  'opens from $url',
+  async (options) => {
+    await renderApp(options);
+    fireEvent.press(screen.getByRole('button', { name: 'How we use your data' }));
+    await advanceTime(0);
+    expect(screen).toHavePathname('/privacy');
+  },
+);

@@ -93,6 +93,13 @@ export function SignInScreen(): ReactElement {
             enterKeyHint="send"
           />
           <Button label="Send me a code" isLoading={isSending} onPress={requestCode} />
+          <Button
+            label="How we use your data"
+            variant="text"
+            size="small"
+            tone="textSecondary"
+            onPress={() => router.push('/privacy')}
+          />
         </Column>
       }
     >

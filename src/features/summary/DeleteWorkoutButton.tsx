@@ -8,11 +8,13 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useGoBack } from '@/components/useGoBack';
 import { useAccount } from '@/features/account/AccountContext';
+import { useHealthDeletionNotice } from '@/features/health/useHealthSync';
 
 export function DeleteWorkoutButton({ workout }: { workout: WorkoutSession }): ReactElement {
   const { workouts } = useAccount();
   const goBack = useGoBack();
   const [isConfirming, setIsConfirming] = useState(false);
+  const healthNotice = useHealthDeletionNotice('workouts', workout.id);
   const deletion = useMutation({
     mutationFn: () => workouts.remove(workout),
     onSuccess: () => {
@@ -33,7 +35,13 @@ export function DeleteWorkoutButton({ workout }: { workout: WorkoutSession }): R
         visible={isConfirming}
         icon={Trash}
         title="Delete this workout?"
-        message="It will be removed from your history, personal bests and boards. This can’t be undone."
+        message={[
+          'It will be removed from your history, personal bests and boards.',
+          healthNotice,
+          'This can’t be undone.',
+        ]
+          .filter(Boolean)
+          .join(' ')}
         confirmLabel="Delete"
         cancelLabel="Keep workout"
         isDestructive

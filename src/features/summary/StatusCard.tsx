@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { WorkoutSession } from '@/api/types';
 import { RowGroup } from '@/components/RowGroup';
+import { HealthStatusRow } from '@/features/health/HealthStatusRow';
 
 import { BackupRow } from './BackupRow';
 
@@ -10,6 +11,7 @@ export function StatusCard({ workout }: { workout: WorkoutSession }): ReactEleme
   return (
     <RowGroup>
       <BackupRow workoutId={workout.id} />
+      <HealthStatusRow workout={workout} />
     </RowGroup>
   );
 }

@@ -111,7 +111,9 @@ export class HealthKitStore implements HealthStore {
     await this.library
       .saveWorkoutSample(
         ACTIVITY_TYPES[workout.equipment],
-        buildWorkoutQuantities(workout).filter(({ quantityType }) => writable.includes(quantityType)),
+        buildWorkoutQuantities(workout).filter(({ quantityType }) =>
+          writable.includes(quantityType),
+        ),
         new Date(workout.startMs),
         new Date(workout.endMs),
         totals,
