@@ -37,6 +37,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -54,6 +55,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0A6CE0' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['react-native-notify-kit', { android: { foregroundService: { types: ['connectedDevice'] } } }],
     './plugins/withAsyncStorageSize',
     [
       'react-native-ble-plx',

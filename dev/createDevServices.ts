@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 import { FakeSecureStorage } from '../test/FakeSecureStorage';
 import { FakeSnackbar } from '../test/FakeSnackbar';
 import type { FakeHealthStore } from '../test/health/FakeHealthStore';
+import { FakeBackgroundExecution } from '../test/recording/FakeBackgroundExecution';
 import { SimulatedNetwork } from '../test/SimulatedNetwork';
 import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
 import { SimulatedCentral } from './simulators/SimulatedCentral';
@@ -47,6 +48,7 @@ export async function createDevServices(): Promise<DevServices> {
   return {
     apiBaseUrl: settings.apiBaseUrl ?? getDefaultApiBaseUrl(),
     appState: systemAppState,
+    backgroundExecution: new FakeBackgroundExecution(),
     bluetooth: new SimulatedCentral(clock),
     clock,
     generateId: randomUUID,

@@ -11,6 +11,7 @@ import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSnackbar } from './FakeSnackbar';
 import { FakeHealthStore } from './health/FakeHealthStore';
 import { MemoryStorage } from './MemoryStorage';
+import { FakeBackgroundExecution } from './recording/FakeBackgroundExecution';
 import { SimulatedNetwork } from './SimulatedNetwork';
 
 export interface TestServices extends Services {
@@ -34,6 +35,7 @@ export function createTestServices({
     server,
     apiBaseUrl: 'https://api.homestretch.test',
     appState: new FakeAppState(),
+    backgroundExecution: new FakeBackgroundExecution(),
     bluetooth: new SimulatedCentral(systemClock),
     clock: systemClock,
     generateId: randomUUID,

@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
+import { createBackgroundExecution } from './backgroundExecution';
 import { systemAppState } from '@/services/appState';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
   return {
     apiBaseUrl: getApiBaseUrl(),
     appState: systemAppState,
+    backgroundExecution: createBackgroundExecution(),
     bluetooth: new BlePlxCentral(createRootStorage(AsyncStorage), systemAppState),
     clock: systemClock,
     generateId: randomUUID,

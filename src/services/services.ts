@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { AppStateMonitor } from './appState';
+import type { BackgroundExecution } from './backgroundExecution';
 import type { BluetoothCentral } from './bluetoothCentral';
 import type { Clock } from './clock';
 import type { HealthStore } from './healthStore';
@@ -14,6 +15,7 @@ import type { Snackbar } from './snackbar';
 export interface Services {
   apiBaseUrl: string;
   appState: AppStateMonitor;
+  backgroundExecution: BackgroundExecution;
   bluetooth: BluetoothCentral;
   clock: Clock;
   /** Returns a random UUID. */

@@ -6,6 +6,7 @@ import type { User } from '@/api/types';
 import { DeviceManager } from '@/features/devices/DeviceManager';
 import { HealthSyncService } from '@/features/health/HealthSyncService';
 import { PersonalBestRepository } from '@/features/personalBests/PersonalBestRepository';
+import { RecordingManager } from '@/features/recording/RecordingManager';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Services } from '@/services/services';
 import { createRootStorage, type JsonStorage } from '@/storage/JsonStorage';
@@ -27,6 +28,7 @@ export interface Account extends AccountLifecycle {
   workouts: WorkoutRepository;
   personalBests: PersonalBestRepository;
   health: HealthSyncService;
+  recording: RecordingManager;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
 }
@@ -45,6 +47,15 @@ export async function createAccount(
   const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
   const personalBests = new PersonalBestRepository(storage, workouts);
   const health = new HealthSyncService(storage.createScope('health'), services, workouts);
+  const recording = new RecordingManager({
+    backgroundExecution: services.backgroundExecution,
+    clock: services.clock,
+    devices,
+    generateId: services.generateId,
+    getWeightKg: () => null,
+    storage: storage.createScope('recording'),
+    workouts,
+  });
 
   // Modules load in this order, so each can rely on those before it.
   const lifecycle = await startModules(services, uploadQueue, [
@@ -53,6 +64,8 @@ export async function createAccount(
     devices,
     workouts,
     health,
+    // Last, because loading can save a recovered workout, which its observers must see.
+    recording,
   ]);
 
   return {
@@ -68,6 +81,7 @@ export async function createAccount(
     workouts,
     personalBests,
     health,
-    waitUntilIdle: () => Promise.resolve(),
+    recording,
+    waitUntilIdle: () => recording.waitUntilIdle(),
   };
 }

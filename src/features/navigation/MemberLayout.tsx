@@ -3,11 +3,13 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '@/features/account/AccountContext';
+import { useLiveNavigation } from '@/features/live/useLiveNavigation';
 
 import { useStackOptions } from './useStackOptions';
 
 export function MemberLayout(): ReactElement {
   const { queryClient } = useAccount();
+  useLiveNavigation();
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -1,6 +1,6 @@
+import type { DeviceKind, Equipment } from '@/api/types';
 import type { ConnectionLease, ResistanceRange } from '@/bluetooth/connectionLease';
 import type { Measurement } from '@/bluetooth/measurement';
-import type { DeviceKind, Equipment } from '@/api/types';
 
 import type { EquipmentState } from './liveWorkout';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { PEDALLING, RecorderDriver } from '../../../../test/recording/recorderDriver';
 import { findBestAveragePower } from './findBestAveragePower';
 import { isInRange, SAMPLE_RANGES } from './limits';
+import { PEDALLING, RecorderDriver } from '../../../../test/recording/recorderDriver';
 
 describe('sampling', () => {
   it('takes one sample per second from five notifications per second', () => {

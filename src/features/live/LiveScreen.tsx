@@ -1,0 +1,79 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { router, Stack, useFocusEffect } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Screen } from '@/components/Screen';
+import { useAccount } from '@/features/account/AccountContext';
+import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
+
+import { LiveBanners } from './LiveBanners';
+import { LiveClock } from './LiveClock';
+import { LiveControls } from './LiveControls';
+import { LiveHeader } from './LiveHeader';
+import { LiveSheet } from './LiveSheet';
+import { MachineMetrics } from './MachineMetrics';
+import { ResistanceControl } from './ResistanceControl';
+import { StrengthPanel } from './strength/StrengthPanel';
+import { StrengthTotals } from './strength/StrengthTotals';
+import { TargetProgress, TargetStatus } from './TargetProgress';
+
+export function LiveScreen(): ReactElement {
+  const hasWorkout = useStore(useAccount().recording.store, ({ workout }) => workout !== null);
+  return (
+    <>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      {hasWorkout ? <RunningWorkout /> : <LiveExit />}
+    </>
+  );
+}
+
+function RunningWorkout(): ReactElement {
+  const { recording } = useAccount();
+  const { equipment, target } = useLiveWorkout(({ setup }) => setup);
+  const [isEndRequested, setIsEndRequested] = useState(false);
+
+  function requestEnd(): void {
+    recording.pause();
+    setIsEndRequested(true);
+  }
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  usePreventRemove(true, requestEnd);
+
+  return (
+    <>
+      <Screen footer={<LiveControls onEnd={requestEnd} />}>
+        <LiveHeader />
+        <LiveBanners />
+        {equipment === 'dumbbell' ? (
+          <>
+            <LiveClock size="compact" accessory={<StrengthTotals />} />
+            {target && <TargetProgress target={target} />}
+            {target && <TargetStatus target={target} layout="line" />}
+            <StrengthPanel />
+          </>
+        ) : (
+          <>
+            <LiveClock accessory={target && <TargetStatus target={target} />} />
+            {target && <TargetProgress target={target} />}
+            <MachineMetrics />
+            <ResistanceControl />
+          </>
+        )}
+      </Screen>
+      <LiveSheet isEndRequested={isEndRequested} onEndRequestedChange={setIsEndRequested} />
+    </>
+  );
+}
+
+/** Leads to the Summary of a saved workout, and back from a discarded one. */
+function LiveExit(): ReactElement {
+  const workoutId = useStore(useAccount().recording.store, (state) => state.savedWorkout?.id);
+  useFocusEffect(() => {
+    if (workoutId) router.replace({ pathname: '/workouts/[workoutId]', params: { workoutId } });
+    else router.back();
+  });
+  return <Screen />;
+}
