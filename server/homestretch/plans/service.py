@@ -1,3 +1,6 @@
+from collections.abc import Sequence
+from uuid import UUID
+
 from sqlmodel import Session, col, select
 
 from homestretch.classes.models import ClassRow
@@ -25,3 +28,11 @@ def find_unpublished_classes(db_session: Session, plan: PlanRow) -> list[ClassRo
         .execution_options(populate_existing=True)
     )
     return [row for row in rows if not row.published]
+
+
+def find_published_plans_with_class(db_session: Session, class_id: UUID) -> Sequence[PlanRow]:
+    return db_session.exec(
+        select(PlanRow)
+        .where(PlanRow.published, col(PlanRow.days).contains([{"classId": str(class_id)}]))
+        .order_by(col(PlanRow.title))
+    ).all()
