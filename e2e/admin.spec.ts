@@ -4,7 +4,15 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { ClassItem, Manual, Plan } from '@/api/types';
 
-import { DESKTOP, getRow, openAdmin, pressButton, SAMPLE_VIDEO_PATH, signInAsEditor, signInWithCode } from './admin';
+import {
+  DESKTOP,
+  getRow,
+  openAdmin,
+  pressButton,
+  SAMPLE_VIDEO_PATH,
+  signInAsEditor,
+  signInWithCode,
+} from './admin';
 import { createMember, getApiBaseUrl } from './Phone';
 
 /** Fails any test in which a script throws or the Content-Security-Policy blocks something. */
@@ -52,8 +60,14 @@ async function publish(page: Page) {
   await expect(page.getByText('Saved. Members can see')).toBeVisible();
 }
 
-test('an editor publishes a class with a video, a plan and a manual, and members get them', async ({ page }) => {
-  const [classTitle, planTitle, model] = [createTitle('Hill'), createTitle('Plan'), createTitle('RX/5')];
+test('an editor publishes a class with a video, a plan and a manual, and members get them', async ({
+  page,
+}) => {
+  const [classTitle, planTitle, model] = [
+    createTitle('Hill'),
+    createTitle('Plan'),
+    createTitle('RX/5'),
+  ];
   const preview = page.getByRole('complementary', { name: 'Preview' });
   await signInWithCode(page);
 
@@ -124,7 +138,9 @@ test.describe('the class form', () => {
     await fillClassDetails(page, createTitle('Draft'));
   });
 
-  test('is usable by keyboard: rows keep their order and the first error takes the focus', async ({ page }) => {
+  test('is usable by keyboard: rows keep their order and the first error takes the focus', async ({
+    page,
+  }) => {
     for (const startTime of ['5:00', '12:00']) {
       await page.getByRole('button', { name: 'Duplicate segment' }).last().press('Enter');
       await page.keyboard.press('ControlOrMeta+A');

@@ -6,6 +6,8 @@ from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
+from homestretch.admin.app import create_admin_app
+from homestretch.admin.cookies import ADMIN_PATH
 from homestretch.auth.identity import IdentityVerifier
 from homestretch.auth.router import router as auth_router
 from homestretch.body.router import router as body_router
@@ -84,5 +86,6 @@ def create_app(
 ) -> FastAPI:
     app = create_api()
     app.state.resources = Resources(settings, clock, mailer, identity_verifier)
+    app.mount(ADMIN_PATH, create_admin_app(app.state.resources))
     app.mount("/videos", StaticFiles(directory=create_video_directory(settings)))
     return app

@@ -20,6 +20,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     data_directory: Path
     database_pool_size: int = Field(default=10, ge=2, le=30)
+    max_video_size_mb: int = Field(default=2000, ge=1)
     sign_in_codes_per_email_per_hour: int = Field(default=10, ge=1)
     sign_in_requests_per_ip_per_hour: int = Field(default=100, ge=1)
 

@@ -47,7 +47,9 @@ def test_accepted_time_formats(form, member, text):
 def test_an_invalid_time_is_reported_and_kept(form, text):
     page = form.publish(build_class() | build_segments("0", text))
 
-    assert page.errors == {"segments-1-start_sec": "Enter a time such as 1:30, or seconds such as 90."}
+    assert page.errors == {
+        "segments-1-start_sec": "Enter a time such as 1:30, or seconds such as 90."
+    }
     assert page.read_values()["segments-1-start_sec"] == text
 
 
@@ -126,7 +128,10 @@ def test_a_season_covers_the_whole_weeks_of_its_dates(form, db_session):
     form.publish(build_class() | build_rows("seasons", SEASON))
 
     [season] = list_seasons(db_session)
-    assert (season.first_week_start, season.last_week_start) == (date(2026, 3, 9), date(2026, 3, 30))
+    assert (season.first_week_start, season.last_week_start) == (
+        date(2026, 3, 9),
+        date(2026, 3, 30),
+    )
 
 
 def test_publishing_a_season_keeps_its_id(form, db_session):

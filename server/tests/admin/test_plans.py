@@ -42,9 +42,16 @@ def test_the_grid_becomes_days_without_the_rest_days(form, member):
 
 @pytest.mark.parametrize(
     ("amount", "kind", "expected_value"),
-    [(" 2,5 ", "distance", 2500), ("2.5", "distance", 2500), ("1:30", "time", 90), ("250", "kcal", 250)],
+    [
+        (" 2,5 ", "distance", 2500),
+        ("2.5", "distance", 2500),
+        ("1:30", "time", 90),
+        ("250", "kcal", 250),
+    ],
 )
-def test_a_free_target_is_stored_in_base_units_and_reopens(form, member, amount, kind, expected_value):
+def test_a_free_target_is_stored_in_base_units_and_reopens(
+    form, member, amount, kind, expected_value
+):
     form.publish(build_plan(workout="rower", amount=amount, kind=kind)).publish()
 
     [day] = find_published(member, "plans", "Snow Ready")["days"]
@@ -58,8 +65,16 @@ def test_a_free_target_is_stored_in_base_units_and_reopens(form, member, amount,
         (build_plan(workout=str(uuid4())), f"{FIRST_DAY}-workout", "from the list"),
         (build_plan(workout="bike", amount=""), f"{FIRST_DAY}-amount", "1 to 180 min"),
         (build_plan(workout="bike", amount="nan"), f"{FIRST_DAY}-amount", "1 to 180 min"),
-        (build_plan(workout="ski", amount="5000", kind="distance"), f"{FIRST_DAY}-amount", "100 km"),
-        (build_plan(workout="dumbbell", amount="5", kind="distance"), f"{FIRST_DAY}-amount", "minutes"),
+        (
+            build_plan(workout="ski", amount="5000", kind="distance"),
+            f"{FIRST_DAY}-amount",
+            "100 km",
+        ),
+        (
+            build_plan(workout="dumbbell", amount="5", kind="distance"),
+            f"{FIRST_DAY}-amount",
+            "minutes",
+        ),
         (build_plan() | {"weeks-1-days-0-workout": ""}, "weeks-1-days-0-workout", "this week"),
         (
             build_plan() | build_rows("weeks", *[{"days-0-workout": SKI_SPRINTS_ID}] * 17),

@@ -101,7 +101,8 @@ class ContentScreen(ABC, Generic[RowT, FormT]):
                 raise InvalidFormError
             columns = self.read_columns(form)
             if row is None:
-                row = self.row_class(id=record_id, revision=NEW_REVISION, **columns)
+                identity = {"id": record_id, "revision": NEW_REVISION, "updated_at": now}
+                row = self.row_class.model_validate(columns | identity)
             else:
                 row.sqlmodel_update(columns)
             self._store_row(row, published, now)

@@ -11,7 +11,7 @@
 {% endmacro %}
 
 {% macro error_banner(error) %}
-<p class="banner danger" role="alert">{{ icon("alert") }} <span>{{ error }} {{ caller() if caller }}</span></p>
+<p class="banner danger" role="alert">{{ icon("alert") }} <span>{{ error }} {{ caller() if caller is defined }}</span></p>
 {% endmacro %}
 
 {% macro profile(bars) %}
