@@ -1,13 +1,14 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Fragment, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { BluetoothDeviceKind } from '@/bluetooth/classifyDevice';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeading } from '@/components/SectionHeading';
+import { Column } from '@/components/Stack';
 import { StateView } from '@/components/StateView';
 import { useAccount } from '@/features/account/AccountContext';
 import { useServices } from '@/services/ServicesContext';
@@ -94,7 +95,7 @@ export function ScanResults({ kind }: { kind?: BluetoothDeviceKind }): ReactElem
         onSearchAgain={isPairing ? undefined : searchAgain.onPress}
       />
       {groups.map((group) => (
-        <Fragment key={group.kind}>
+        <Column key={group.kind} gap="sm" role="group" aria-label={group.title}>
           <SectionHeading title={group.title} />
           <RowGroup>
             {group.advertisements.map((advertisement) => (
@@ -108,7 +109,7 @@ export function ScanResults({ kind }: { kind?: BluetoothDeviceKind }): ReactElem
               />
             ))}
           </RowGroup>
-        </Fragment>
+        </Column>
       ))}
       {showAllButton}
     </>
