@@ -13,10 +13,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -43,6 +45,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    'expo-apple-authentication',
     [
       'expo-splash-screen',
       {
@@ -80,7 +83,10 @@ const config: ExpoConfig = {
     './plugins/withHealthRationale',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiBaseUrl: process.env.API_BASE_URL },
+  extra: {
+    apiBaseUrl: process.env.API_BASE_URL,
+    googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
+  },
 };
 
 export default config;

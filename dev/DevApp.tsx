@@ -1,7 +1,7 @@
+import { App } from '@/App';
+import { type AppRuntime, startRuntime } from '@/AppRuntime';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { App } from '@/App';
 
 import { createDevServices, type DevServices } from './createDevServices';
 import { SimulatorPanel } from './panel/SimulatorPanel';
@@ -13,19 +13,20 @@ declare global {
 }
 
 export function DevApp(): ReactElement | null {
-  const [services, setServices] = useState<DevServices | null>(null);
+  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
 
   useEffect(() => {
     void createDevServices().then((createdServices) => {
       globalThis.devServices = createdServices;
-      setServices(createdServices);
+      setRuntime(startRuntime(createdServices));
     });
   }, []);
 
-  if (!services) return null;
+  if (!runtime) return null;
+  const services = globalThis.devServices;
   return (
     <View style={StyleSheet.absoluteFill}>
-      <App services={services} />
+      <App runtime={runtime} />
       <SnackbarOverlay snackbar={services.snackbar} />
       <SimulatorPanel services={services} />
     </View>

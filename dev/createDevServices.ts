@@ -1,27 +1,32 @@
+import { systemAppState } from '@/services/appState';
+import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
-import { systemAppState } from '@/services/appState';
-import type { Services } from '@/services/services';
-
+import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
 import { FakeSecureStorage } from '../test/FakeSecureStorage';
 import { FakeSnackbar } from '../test/FakeSnackbar';
 import type { FakeHealthStore } from '../test/health/FakeHealthStore';
 import { FakeBackgroundExecution } from '../test/recording/FakeBackgroundExecution';
 import { SimulatedNetwork } from '../test/SimulatedNetwork';
-import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
 import { SimulatedCentral } from './simulators/SimulatedCentral';
 import { AdjustableClock } from './standIns/AdjustableClock';
 import { createDevHealthStore } from './standIns/createDevHealthStore';
 import { PreviewShareSheet } from './standIns/PreviewShareSheet';
+import { FakeAuthenticator } from '../test/FakeAuthenticator';
+import { FakeReminderScheduler } from '../test/FakeReminderScheduler';
+import { FakePushGateway } from './standIns/FakePushGateway';
 
 export interface DevServices extends Services {
+  authenticator: FakeAuthenticator;
   bluetooth: SimulatedCentral;
   clock: AdjustableClock;
   healthStore: FakeHealthStore;
   network: SimulatedNetwork;
+  push: FakePushGateway;
+  reminders: FakeReminderScheduler;
   share: PreviewShareSheet;
   snackbar: FakeSnackbar;
 }
@@ -49,12 +54,15 @@ export async function createDevServices(): Promise<DevServices> {
     apiBaseUrl: settings.apiBaseUrl ?? getDefaultApiBaseUrl(),
     appState: systemAppState,
     backgroundExecution: new FakeBackgroundExecution(),
+    authenticator: new FakeAuthenticator(),
     bluetooth: new SimulatedCentral(clock),
     clock,
     generateId: randomUUID,
     healthStore: await createDevHealthStore(AsyncStorage),
     httpAdapter: network.httpAdapter,
     network,
+    push: new FakePushGateway(),
+    reminders: new FakeReminderScheduler(),
     secureStorage: new FakeSecureStorage(AsyncStorage),
     share: new PreviewShareSheet(snackbar),
     snackbar,

@@ -2,17 +2,16 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
-import type { Services } from '@/services/services';
-import { ServicesContext } from '@/services/ServicesContext';
+import { AppProviders, type AppRuntime } from './AppRuntime';
 
 void preventAutoHideAsync();
 
 const routes = require.context('./app');
 
-export function App({ services }: { services: Services }): ReactElement {
+export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   return (
-    <ServicesContext value={services}>
+    <AppProviders runtime={runtime}>
       <ExpoRoot context={routes} />
-    </ServicesContext>
+    </AppProviders>
   );
 }

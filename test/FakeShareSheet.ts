@@ -1,8 +1,9 @@
-import type { SharedFile, ShareSheet } from '@/services/share';
+import type { SharedDownload, SharedFile, ShareSheet } from '@/services/share';
 
 export class FakeShareSheet implements ShareSheet {
   readonly texts: string[] = [];
   readonly files: SharedFile[] = [];
+  readonly downloads: SharedDownload[] = [];
 
   async shareText(text: string): Promise<void> {
     this.texts.push(text);
@@ -10,5 +11,9 @@ export class FakeShareSheet implements ShareSheet {
 
   async shareFile(file: SharedFile): Promise<void> {
     this.files.push(file);
+  }
+
+  async shareDownload(download: SharedDownload): Promise<void> {
+    this.downloads.push(download);
   }
 }

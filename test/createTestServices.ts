@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 
-import { SimulatedCentral } from '../dev/simulators/SimulatedCentral';
 import { InMemoryApi } from './api/InMemoryApi';
 import { FakeAppState } from './FakeAppState';
+import { FakeAuthenticator } from './FakeAuthenticator';
+import { FakeReminderScheduler } from './FakeReminderScheduler';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSnackbar } from './FakeSnackbar';
@@ -13,13 +14,18 @@ import { FakeHealthStore } from './health/FakeHealthStore';
 import { MemoryStorage } from './MemoryStorage';
 import { FakeBackgroundExecution } from './recording/FakeBackgroundExecution';
 import { SimulatedNetwork } from './SimulatedNetwork';
+import { SimulatedCentral } from '../dev/simulators/SimulatedCentral';
+import { FakePushGateway } from '../dev/standIns/FakePushGateway';
 
 export interface TestServices extends Services {
   server: InMemoryApi;
   appState: FakeAppState;
+  authenticator: FakeAuthenticator;
   bluetooth: SimulatedCentral;
   healthStore: FakeHealthStore;
   network: SimulatedNetwork;
+  push: FakePushGateway;
+  reminders: FakeReminderScheduler;
   share: FakeShareSheet;
   snackbar: FakeSnackbar;
   storage: MemoryStorage;
@@ -36,12 +42,15 @@ export function createTestServices({
     apiBaseUrl: 'https://api.homestretch.test',
     appState: new FakeAppState(),
     backgroundExecution: new FakeBackgroundExecution(),
+    authenticator: new FakeAuthenticator(),
     bluetooth: new SimulatedCentral(systemClock),
     clock: systemClock,
     generateId: randomUUID,
     healthStore: new FakeHealthStore(),
     httpAdapter: network.httpAdapter,
     network,
+    push: new FakePushGateway(),
+    reminders: new FakeReminderScheduler(),
     secureStorage: new FakeSecureStorage(storage),
     share: new FakeShareSheet(),
     snackbar: new FakeSnackbar(),

@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import type { Profile } from '@/api/types';
+import { AppProviders, startRuntime } from '@/AppRuntime';
 import type { Account } from '@/features/account/createAccount';
-import { ServicesContext } from '@/services/ServicesContext';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { createProfile } from './factories';
@@ -25,6 +25,8 @@ interface RenderedApp {
   services: TestServices;
   /** Empty when `signIn` is false. */
   userId: string;
+  /** The running app's account, or null when it launched signed out. */
+  account: Account | null;
 }
 
 /** Advances the fake timers, and renders what results. */
@@ -47,10 +49,17 @@ export async function renderApp({
     account.dispose();
   }
 
+  const runtime = startRuntime(services);
   function Wrapper({ children }: { children: ReactNode }): ReactElement {
-    return <ServicesContext value={services}>{children}</ServicesContext>;
+    // Unmounting stands for the end of the process.
+    useEffect(() => () => runtime.auth.store.getState().account?.dispose(), []);
+    return <AppProviders runtime={runtime}>{children}</AppProviders>;
   }
   renderRouter('./src/app', { initialUrl: url, wrapper: Wrapper });
   await advanceTime(0);
-  return { services, userId: account?.userId ?? '' };
+  return {
+    services,
+    userId: account?.userId ?? '',
+    account: runtime.auth.store.getState().account,
+  };
 }

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 import type { DevServices } from '../createDevServices';
 import { BluetoothSection } from './BluetoothSection';
 import { HealthSection } from './HealthSection';
+import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { SignInSection } from './SignInSection';
 
@@ -19,6 +20,7 @@ export function SimulatorPanel({ services }: { services: DevServices }): ReactEl
           <PhoneSection services={services} />
           <BluetoothSection services={services} />
           <HealthSection services={services} />
+          <NotificationSection services={services} />
         </ScrollView>
       )}
       <Pressable

@@ -1,7 +1,7 @@
-import { Platform } from 'react-native';
-
-import type { SharedFile, ShareSheet } from '@/services/share';
+import type { SharedDownload, SharedFile, ShareSheet } from '@/services/share';
 import type { Snackbar } from '@/services/snackbar';
+import axios from 'axios';
+import { Platform } from 'react-native';
 
 /** Shows what would be shared; a browser also downloads the file. */
 export class PreviewShareSheet implements ShareSheet {
@@ -18,5 +18,10 @@ export class PreviewShareSheet implements ShareSheet {
     link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
     link.download = name;
     link.click();
+  }
+
+  async shareDownload({ url, headers, ...file }: SharedDownload): Promise<void> {
+    const { data } = await axios.get<ArrayBuffer>(url, { headers, responseType: 'arraybuffer' });
+    await this.shareFile({ ...file, bytes: new Uint8Array(data) });
   }
 }

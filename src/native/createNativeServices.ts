@@ -3,15 +3,18 @@ import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
-import { createBackgroundExecution } from './backgroundExecution';
 import { systemAppState } from '@/services/appState';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { createRootStorage } from '@/storage/JsonStorage';
 
-import { createHealthStore } from './health/createHealthStore';
+import { createBackgroundExecution } from './backgroundExecution';
 import { BlePlxCentral } from './bluetooth/BlePlxCentral';
+import { createHealthStore } from './health/createHealthStore';
 import { nativeNetworkMonitor } from './network';
+import { createAuthenticator } from './platformSignIn/createAuthenticator';
+import { nativePushGateway } from './pushGateway';
+import { nativeReminderScheduler } from './reminders';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './share';
 import { nativeSnackbar } from './snackbar';
@@ -28,6 +31,7 @@ export function createNativeServices(): Services {
   return {
     apiBaseUrl: getApiBaseUrl(),
     appState: systemAppState,
+    authenticator: createAuthenticator(),
     backgroundExecution: createBackgroundExecution(),
     bluetooth: new BlePlxCentral(createRootStorage(AsyncStorage), systemAppState),
     clock: systemClock,
@@ -35,6 +39,8 @@ export function createNativeServices(): Services {
     healthStore: createHealthStore(),
     httpAdapter: getAdapter('xhr'),
     network: nativeNetworkMonitor,
+    push: nativePushGateway,
+    reminders: nativeReminderScheduler,
     secureStorage: nativeSecureStorage,
     share: nativeShareSheet,
     snackbar: nativeSnackbar,

@@ -4,18 +4,27 @@ import { Share } from 'react-native';
 
 import type { ShareSheet } from '@/services/share';
 
+/** The receiving app may read a file after the sheet closes, so it stays until the next share. */
+function createSharedFile(name: string): File {
+  const directory = new Directory(Paths.cache, 'shared');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, name);
+}
+
 export const nativeShareSheet: ShareSheet = {
   async shareText(text) {
     await Share.share({ message: text });
   },
 
   async shareFile({ name, mimeType, bytes }) {
-    // The receiving app may read the file after the sheet closes, so it stays until the next share.
-    const directory = new Directory(Paths.cache, 'shared');
-    if (directory.exists) directory.delete();
-    directory.create();
-    const file = new File(directory, name);
+    const file = createSharedFile(name);
     file.write(bytes);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async shareDownload({ name, mimeType, url, headers }) {
+    const file = await File.downloadFileAsync(url, createSharedFile(name), { headers });
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -7,6 +7,9 @@ import type { Clock } from './clock';
 import type { HealthStore } from './healthStore';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkMonitor } from './network';
+import type { PlatformAuthenticator } from './platformSignIn';
+import type { PushGateway } from './pushGateway';
+import type { ReminderScheduler } from './reminders';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './share';
 import type { Snackbar } from './snackbar';
@@ -15,6 +18,8 @@ import type { Snackbar } from './snackbar';
 export interface Services {
   apiBaseUrl: string;
   appState: AppStateMonitor;
+  /** Null in a build whose platform sign-in is not configured. */
+  authenticator: PlatformAuthenticator | null;
   backgroundExecution: BackgroundExecution;
   bluetooth: BluetoothCentral;
   clock: Clock;
@@ -23,6 +28,8 @@ export interface Services {
   healthStore: HealthStore;
   httpAdapter: AxiosAdapter;
   network: NetworkMonitor;
+  push: PushGateway;
+  reminders: ReminderScheduler;
   secureStorage: SecureStorage;
   share: ShareSheet;
   snackbar: Snackbar;

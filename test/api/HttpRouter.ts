@@ -52,8 +52,7 @@ export class HttpRouter {
       if (fault === 'unreachable') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
       const body = fault === 'timeout' ? undefined : await this.dispatchRequest(config);
       if (fault) throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
-      const data = body instanceof ArrayBuffer ? body : JSON.stringify(body);
-      return { ...response, status: body === undefined ? 204 : 200, data };
+      return { ...response, status: body === undefined ? 204 : 200, data: JSON.stringify(body) };
     } catch (error) {
       if (!(error instanceof HttpError)) throw error;
       const { status, code, message } = error;

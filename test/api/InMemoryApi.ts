@@ -1,3 +1,4 @@
+import { addAccountRoutes } from './accountRoutes';
 import { addDeviceRoutes, addManualRoutes } from './deviceRoutes';
 import { HttpRouter } from './HttpRouter';
 import { UserDirectory } from './UserDirectory';
@@ -8,5 +9,6 @@ export class InMemoryApi extends HttpRouter {
   readonly users = new UserDirectory(this);
   readonly devices = addDeviceRoutes(this, this.users);
   readonly manuals = addManualRoutes(this);
+  readonly accounts = addAccountRoutes(this, this.users);
   readonly workouts = addWorkoutRoutes(this, this.users);
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ApiClient } from '@/api/ApiClient';
-import type { AuthResult } from '@/api/types';
+import type { AuthResult, PlatformSignIn } from '@/api/types';
 import type { Services } from '@/services/services';
 
 import { type Account, createAccount } from './createAccount';
@@ -44,6 +44,10 @@ export class AuthController {
     await this.signIn(await this.publicApi.post('/auth/email/verify', { body: { email, code } }));
   }
 
+  async verifyIdentity(body: PlatformSignIn): Promise<void> {
+    await this.signIn(await this.publicApi.post('/auth/platform', { body }));
+  }
+
   async signIn(credentials: AuthResult): Promise<void> {
     await this.credentials.write(credentials);
     await this.openAccount(credentials);
@@ -57,8 +61,13 @@ export class AuthController {
     account.api.post('/auth/sign-out').catch(() => undefined);
   }
 
-  dispose(): void {
-    this.store.getState().account?.dispose();
+  /** Deletes the account on the server, then everything that this phone holds of it. */
+  async deleteAccount(): Promise<void> {
+    const { account } = this.store.getState();
+    if (!account) return;
+    await account.api.delete('/me');
+    await this.closeAccount(account);
+    await account.storage.clear();
   }
 
   private async openAccount({ token, user }: AuthResult): Promise<void> {
@@ -81,5 +90,6 @@ export class AuthController {
     this.store.setState({ account: null, isExpired });
     account.dispose();
     await this.credentials.remove();
+    await this.services.reminders.cancel();
   }
 }

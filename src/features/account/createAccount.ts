@@ -5,6 +5,7 @@ import { QueryCache } from '@/api/queryCache';
 import type { User } from '@/api/types';
 import { DeviceManager } from '@/features/devices/DeviceManager';
 import { HealthSyncService } from '@/features/health/HealthSyncService';
+import { NotificationManager } from '@/features/notifications/NotificationManager';
 import { PersonalBestRepository } from '@/features/personalBests/PersonalBestRepository';
 import { RecordingManager } from '@/features/recording/RecordingManager';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
@@ -28,6 +29,7 @@ export interface Account extends AccountLifecycle {
   workouts: WorkoutRepository;
   personalBests: PersonalBestRepository;
   health: HealthSyncService;
+  notifications: NotificationManager;
   recording: RecordingManager;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
@@ -56,6 +58,7 @@ export async function createAccount(
     storage: storage.createScope('recording'),
     workouts,
   });
+  const notifications = new NotificationManager(services, storage, api);
 
   // Modules load in this order, so each can rely on those before it.
   const lifecycle = await startModules(services, uploadQueue, [
@@ -64,6 +67,7 @@ export async function createAccount(
     devices,
     workouts,
     health,
+    notifications,
     // Last, because loading can save a recovered workout, which its observers must see.
     recording,
   ]);
@@ -81,6 +85,7 @@ export async function createAccount(
     workouts,
     personalBests,
     health,
+    notifications,
     recording,
     waitUntilIdle: () => recording.waitUntilIdle(),
   };

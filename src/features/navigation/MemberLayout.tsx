@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 
 import { useAccount } from '@/features/account/AccountContext';
 import { useLiveNavigation } from '@/features/live/useLiveNavigation';
+import { useNotificationRouting } from '@/features/notifications/useNotificationRouting';
 
 import { useStackOptions } from './useStackOptions';
 
 export function MemberLayout(): ReactElement {
   const { queryClient } = useAccount();
+  useNotificationRouting();
   useLiveNavigation();
 
   return (

@@ -13,6 +13,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useAuth } from '@/features/account/AccountContext';
+import { PlatformSignInButton } from '@/features/platformSignIn/PlatformSignInButton';
 
 import {
   getRetryAfterSec,
@@ -93,6 +94,7 @@ export function SignInScreen(): ReactElement {
             enterKeyHint="send"
           />
           <Button label="Send me a code" isLoading={isSending} onPress={requestCode} />
+          <PlatformSignInButton />
           <Button
             label="How we use your data"
             variant="text"
