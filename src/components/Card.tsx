@@ -54,9 +54,9 @@ function TintGradient({ tint }: { tint: ColorName }): ReactElement {
             <Stop
               offset="0"
               stopColor={colors[tint]}
-              stopOpacity={scheme === 'dark' ? 0.22 : 0.14}
+              stopOpacity={scheme === 'dark' ? 0.22 : 0.18}
             />
-            <Stop offset="1" stopColor={colors[tint]} stopOpacity={0.04} />
+            <Stop offset="1" stopColor={colors[tint]} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

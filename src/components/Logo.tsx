@@ -13,7 +13,7 @@ export function Logo(): ReactElement {
     <Row gap="sm">
       <Svg width={sizes.iconHero} height={sizes.iconHero} viewBox="0 0 48 48">
         <Path
-          d="M6 22L24 7l18 15M14 41v-6M24 41V29.5M34 41V25"
+          d="M6 20L24 6l18 14M14 41v-4.5M24 41v-9M34 41V27.5"
           fill="none"
           stroke={colors.accent}
           strokeWidth={5.5}

@@ -2,6 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 
+import { spacing } from '@/theme/tokens';
+
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -47,7 +49,11 @@ export function ScreenTitle({
       <Column gap="xxs" flex={1}>
         {eyebrow && <Text variant="label">{eyebrow}</Text>}
         <Text variant="title">{title}</Text>
-        {subtitle && <Text tone="textSecondary">{subtitle}</Text>}
+        {subtitle && (
+          <Text tone="textSecondary" style={{ paddingVertical: spacing.xs }}>
+            {subtitle}
+          </Text>
+        )}
       </Column>
       {!backButton && action}
     </Row>

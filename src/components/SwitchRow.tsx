@@ -23,6 +23,8 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  // react-native-web reads the colour of a switched-on thumb from a second prop.
+  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <ListRow
       title={title}
@@ -34,7 +36,7 @@ export function SwitchRow({
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          thumbColor={colors.onFill}
+          {...thumbColors}
           trackColor={{ false: colors.textSecondary, true: colors.accentFill }}
         />
       }

@@ -20,11 +20,9 @@ function createTextStyle(
   return { fontFamily, fontSize, lineHeight, letterSpacing };
 }
 
-function createNumberStyle(fontSize: number, lineHeight: number): TextStyle {
-  return {
-    ...createTextStyle('BarlowSemiCondensed_600SemiBold', fontSize, lineHeight),
-    fontVariant: ['tabular-nums'],
-  };
+/** Keeps the font's own line height, which a nested unit and shrinking to fit both respect. */
+function createNumberStyle(fontSize: number): TextStyle {
+  return { fontFamily: 'BarlowSemiCondensed_600SemiBold', fontSize, fontVariant: ['tabular-nums'] };
 }
 
 export const typography = {
@@ -40,11 +38,11 @@ export const typography = {
   label: { ...createTextStyle('Inter_600SemiBold', 12, 16, 0.6), textTransform: 'uppercase' },
   axis: createTextStyle('Inter_400Regular', 11, 14),
   tab: createTextStyle('Inter_600SemiBold', 11, 14),
-  numberSmall: createNumberStyle(24, 29),
-  numberMedium: createNumberStyle(34, 41),
-  numberLarge: createNumberStyle(44, 53),
-  numberHuge: createNumberStyle(62, 74),
-  numberHero: createNumberStyle(76, 90),
+  numberSmall: createNumberStyle(24),
+  numberMedium: createNumberStyle(34),
+  numberLarge: createNumberStyle(44),
+  numberHuge: createNumberStyle(62),
+  numberHero: createNumberStyle(76),
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

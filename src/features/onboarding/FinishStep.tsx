@@ -29,7 +29,7 @@ export function FinishStep(): ReactElement {
     <StepScreen
       stepNumber={4}
       title="Nearly there"
-      subtitle="This part is optional, and you can change it later."
+      subtitle="Optional, and easy to change later."
       footer={
         <Button
           label="Start training"
@@ -42,7 +42,7 @@ export function FinishStep(): ReactElement {
         <SwitchRow
           leading={<IconBadge icon={Trophy} tone="energy" />}
           title="Join the boards"
-          subtitle="Other members see your display name and weekly totals, and nothing else."
+          subtitle="Other members see only your display name and your results."
           value={profile.leaderboardOptIn}
           onChange={(leaderboardOptIn) => onChange({ leaderboardOptIn })}
         />

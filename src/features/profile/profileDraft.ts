@@ -82,10 +82,12 @@ function parseHeightCm({ heightUnit, heightText, inchesText }: HeightDraft): Par
   const rangeError = isMetric
     ? `Enter a height from ${MIN_HEIGHT_CM} to ${MAX_HEIGHT_CM} cm.`
     : 'Enter a height from 3 ft 4 in to 8 ft 2 in.';
-  // "5.10" feet would otherwise be read as 5.1 feet.
-  const amount = isMetric ? parseDecimal(heightText) : parseInteger(heightText);
+  const amount = parseDecimal(heightText);
   const inches = parseRemainder(inchesText);
   if (amount === null || inches === null) return { error: rangeError };
+  // "5.10" would otherwise be read as 5.1 feet.
+  if (!isMetric && !Number.isInteger(amount))
+    return { error: 'Enter whole feet, then the inches.' };
   if (inches >= 12) return { error: 'Inches must be less than 12.' };
   const heightCm = Math.round((isMetric ? amount : convertFeetToCm(amount, inches)) * 10) / 10;
   return heightCm >= MIN_HEIGHT_CM && heightCm <= MAX_HEIGHT_CM

@@ -65,5 +65,11 @@ const useStyles = createStyleHook(({ colors, radii, sizes }) => ({
   active: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   // iOS sends no touches, and so offers no paste, to a view whose opacity is 0.01 or less.
-  input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent' },
+  input: {
+    ...StyleSheet.absoluteFill,
+    opacity: 0.02,
+    color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

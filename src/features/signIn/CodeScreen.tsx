@@ -55,7 +55,7 @@ function CodeForm({ email }: { email: string }): ReactElement {
     <Screen
       backButton="back"
       title="Check your email"
-      subtitle={`Enter the code we sent to ${email}. It works for 10 minutes.`}
+      subtitle={`Enter the code we sent to ${email}.`}
       footer={<Button label="Sign in" isLoading={isVerifying} onPress={() => verifyCode(code)} />}
     >
       <CodeField code={code} error={errorMessage} onChange={handleChange} />

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { useAuth } from '@/features/account/AccountContext';
 import { useServices } from '@/services/ServicesContext';
 import { useCurrentTime } from '@/services/useCurrentTime';
+import { spacing } from '@/theme/tokens';
 import { formatClock } from '@/units/quantities';
 
 import { RESEND_INTERVAL_SEC } from './signInInput';
@@ -32,16 +34,16 @@ export function ResendButton({ email, onSent, onError }: ResendButtonProps): Rea
       .finally(() => setIsSending(false));
   }
 
+  if (remainingSec > 0) {
+    return (
+      <Text
+        tone="textSecondary"
+        align="center"
+        style={{ paddingVertical: spacing.lg }}
+      >{`Send a new code in ${formatClock(remainingSec)}`}</Text>
+    );
+  }
   return (
-    <Button
-      variant="text"
-      tone={remainingSec > 0 ? 'text' : 'accent'}
-      label={
-        remainingSec > 0 ? `Send a new code in ${formatClock(remainingSec)}` : 'Send a new code'
-      }
-      disabled={remainingSec > 0}
-      isLoading={isSending}
-      onPress={resendCode}
-    />
+    <Button variant="text" label="Send a new code" isLoading={isSending} onPress={resendCode} />
   );
 }

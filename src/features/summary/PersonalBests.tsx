@@ -26,15 +26,19 @@ import {
 
 import type { UnitPreferences } from './workoutTotals';
 
-const CATEGORY_NAMES = {
-  distance: 'Distance',
-  duration: 'Time',
-  power: '20-minute power',
-  load: 'Load',
+const CATEGORY_TEXTS = {
+  distance: { name: 'Longest distance', newBestTitle: 'New best distance' },
+  duration: { name: 'Longest workout', newBestTitle: 'Your longest workout yet' },
+  power: { name: '20-minute power', newBestTitle: 'New best 20-minute power' },
 };
 
-function getCategoryName({ kind, exercise }: PersonalBest): string {
-  return exercise ?? CATEGORY_NAMES[kind];
+function getCategoryTexts({ kind, exercise = '' }: PersonalBest): {
+  name: string;
+  newBestTitle: string;
+} {
+  return kind === 'load'
+    ? { name: exercise, newBestTitle: `New best: ${exercise}` }
+    : CATEGORY_TEXTS[kind];
 }
 
 function formatResult({ kind }: PersonalBest, value: number, units: UnitPreferences): Quantity {
@@ -58,9 +62,7 @@ export function NewBestsCard({ bests }: { bests: PersonalBest[] }): ReactElement
     const [current, previous] = [best.value, best.previousValue].map((value) =>
       joinQuantity(formatResult(best, value, profile)),
     );
-    const title = best.exercise
-      ? `New best: ${best.exercise}`
-      : `New best ${getCategoryName(best).toLowerCase()}`;
+    const title = getCategoryTexts(best).newBestTitle;
     return [{ title, detail: `${current}, up from ${previous}` }];
   });
   if (improvements.length === 0) return null;
@@ -98,7 +100,7 @@ export function CurrentBests({
         {bests.map((best) => (
           <ListRow
             key={best.categoryId}
-            title={getCategoryName(best)}
+            title={getCategoryTexts(best).name}
             trailing={<Metric size="small" value={formatResult(best, best.bestValue, profile)} />}
           />
         ))}

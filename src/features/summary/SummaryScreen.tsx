@@ -9,6 +9,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import { useGoBack } from '@/components/useGoBack';
 import { useAccount } from '@/features/account/AccountContext';
+import { HealthInviteCard } from '@/features/health/HealthInviteCard';
 import { useCurrentTime } from '@/services/useCurrentTime';
 import { formatRelativeDay, formatTimeOfDay } from '@/units/dates';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
@@ -69,6 +70,7 @@ function WorkoutSummary({ workout }: { workout: WorkoutSession }): ReactElement 
     >
       <TotalsCard workout={workout} />
       <NewBestsCard bests={bests} />
+      <HealthInviteCard workout={workout} />
       <ChartCard workout={workout} />
       <StatusCard workout={workout} />
       <StrengthSets sets={workout.strengthSets} />

@@ -1,0 +1,14 @@
+import { createProfile, createWorkout } from '../../../test/factories';
+import { buildShareText } from './workoutTotals';
+
+test('the shared text lists the totals that have a value', () => {
+  const workout = createWorkout({ kcal: null, kcalSource: null, avgHr: null, maxHr: null });
+  expect(buildShareText(workout, createProfile()).split('\n')).toEqual([
+    'Free ride · Bike',
+    'Time: 20:00',
+    'Distance: 9.86 km',
+    'Avg speed: 29.6 km/h',
+    'Avg power: 177 W',
+    'Recorded with Homestretch',
+  ]);
+});
