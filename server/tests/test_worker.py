@@ -1,12 +1,15 @@
 import asyncio
 
 import pytest
+from arq import create_pool
+from sqlalchemy import make_url
 
 from dev.databases import delete_redis_keys
 from homestretch.jobs.queue import JobName
 from homestretch.jobs.worker import create_worker, sweep_database
 from tests.member_data import dump_tables
 from tests.support import request_code
+from tests.tcp_proxy import TcpProxy
 
 
 @pytest.fixture
@@ -51,6 +54,27 @@ def test_sweep_restarts_jobs_that_redis_lost(member, other_member, run_worker, e
 
     assert member.get("/me/export").json()["state"] == "ready"
     assert len(dump_tables(engine)["user_account"]) == 1
+
+
+def test_idle_worker_reconnects_after_redis_refused_connections(engine, settings, clock):
+    async def ping_across_outage():
+        redis_url = make_url(settings.redis_url)
+        proxy = TcpProxy(redis_url.host, redis_url.port or 6379)
+        await proxy.start()
+        proxy_url = redis_url.set(host="127.0.0.1", port=proxy.port).render_as_string(False)
+        proxy_settings = settings.model_copy(update={"redis_url": proxy_url})
+        worker = create_worker(engine, proxy_settings, clock, handle_signals=False)
+        async with await create_pool(worker.redis_settings) as redis:
+            proxy.stop()
+            await asyncio.sleep(0.1)
+            ping = asyncio.create_task(redis.ping())
+            await asyncio.sleep(0.1)
+            await proxy.start()
+            result = await ping
+        proxy.stop()
+        return result
+
+    assert asyncio.run(ping_across_outage())
 
 
 def test_sweep_lists_only_unfinished_jobs(

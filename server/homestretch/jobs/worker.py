@@ -61,7 +61,8 @@ def create_worker(engine: Engine, settings: Settings, clock: Clock, **options: A
             RedisSettings.from_dsn(settings.redis_url),
             # Without unlimited retries, arq exits when Redis restarts.
             retry=Retry(ConstantBackoff(1), retries=-1),
-            retry_on_error=[redis_errors.ConnectionError, redis_errors.TimeoutError],
+            # A refused connection reaches the retry policy as a plain OSError.
+            retry_on_error=[redis_errors.ConnectionError, redis_errors.TimeoutError, OSError],
         ),
         max_jobs=MAX_CONCURRENT_JOB_COUNT,
         # A kept result would block the next job with the same id.

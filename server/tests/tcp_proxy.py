@@ -1,0 +1,33 @@
+import asyncio
+from contextlib import suppress
+
+
+class TcpProxy:
+    """Forwards a loopback port to a server, so that a test can cut the connection to it."""
+
+    def __init__(self, target_host, target_port):
+        self.port = 0
+        self._target = (target_host, target_port)
+        self._writers = []
+
+    async def start(self):
+        self._server = await asyncio.start_server(self._forward, "127.0.0.1", self.port)
+        self.port = self._server.sockets[0].getsockname()[1]
+
+    def stop(self):
+        self._server.close()
+        for writer in self._writers:
+            writer.close()
+
+    async def _forward(self, client_reader, client_writer):
+        target_reader, target_writer = await asyncio.open_connection(*self._target)
+        self._writers += [client_writer, target_writer]
+        await asyncio.gather(
+            copy_stream(client_reader, target_writer), copy_stream(target_reader, client_writer)
+        )
+
+
+async def copy_stream(reader, writer):
+    with suppress(ConnectionError):
+        while data := await reader.read(65_536):
+            writer.write(data)
