@@ -1,0 +1,24 @@
+import { expect } from '@playwright/test';
+
+import type { Equipment } from '@/api/types';
+import { DEVICE_KIND_NAMES } from '@/units/equipment';
+
+import type { Phone } from './Phone';
+
+export async function openFreeMode(phone: Phone, equipment: Equipment): Promise<void> {
+  await phone.openTab('Train');
+  await phone.page.getByRole('radio', { name: DEVICE_KIND_NAMES[equipment], exact: true }).click();
+}
+
+export async function startFreeWorkout(phone: Phone, equipment: Equipment): Promise<void> {
+  await openFreeMode(phone, equipment);
+  await phone.pressButton('Start workout');
+  await expect(phone.page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
+}
+
+/** Ends a workout of at least 60 s, and waits for its Summary. */
+export async function endAndSave(phone: Phone): Promise<void> {
+  await phone.pressButton('End');
+  await phone.pressButton('End and save');
+  await expect(phone.page).toHaveURL(/\/workouts\//);
+}

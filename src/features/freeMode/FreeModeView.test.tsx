@@ -1,0 +1,56 @@
+import { screen } from 'expo-router/testing-library';
+
+import { pairDevice } from '../../../test/devices';
+import { createProfile } from '../../../test/factories';
+import { chooseOption, openFreeMode, pressButton } from '../../../test/recording/liveScreen';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+
+test('the paired equipment is preselected', async () => {
+  await renderApp({
+    url: '/train?section=free',
+    prepare: (account, services) => pairDevice(account, services, 'rower'),
+  });
+
+  expect(screen.getByRole('radio', { name: 'Rower' })).toBeChecked();
+});
+
+test('a distance target is in the unit of the profile', async () => {
+  await openFreeMode('bike', { profile: createProfile({ distanceUnit: 'mi' }) });
+  await chooseOption('Distance');
+  await pressButton('Increase target');
+
+  await pressButton('Start workout');
+
+  expect(screen.getByText('Target 11 mi')).toBeOnTheScreen();
+});
+
+test('a distance target does not carry over to dumbbells', async () => {
+  await openFreeMode('bike');
+  await chooseOption('Distance');
+
+  await chooseOption('Dumbbells');
+
+  expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
+});
+
+test('starting with no paired machine offers to pair one', async () => {
+  await openFreeMode('bike', { isPaired: false });
+
+  await pressButton('Start workout');
+
+  expect(screen.getByText('Connect your bike')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pair bike' })).toBeOnTheScreen();
+});
+
+test('a workout that waits for its machine starts on connection', async () => {
+  const { services } = await openFreeMode('bike', {
+    prepare: (_account, { bluetooth }) => bluetooth.equipment.bike.dropLink(),
+  });
+  await pressButton('Start workout');
+  expect(screen.getPathname()).toBe('/connect');
+
+  services.bluetooth.equipment.bike.restoreLink();
+  await advanceTime(1000);
+
+  expect(screen.getPathname()).toBe('/live');
+});
