@@ -44,7 +44,14 @@ function RunningWorkout(): ReactElement {
 
   return (
     <>
-      <Screen footer={<LiveControls onEnd={requestEnd} />}>
+      <Screen
+        footer={
+          <>
+            {equipment !== 'dumbbell' && <ResistanceControl />}
+            <LiveControls onEnd={requestEnd} />
+          </>
+        }
+      >
         <LiveHeader />
         <LiveBanners />
         {equipment === 'dumbbell' ? (
@@ -59,7 +66,6 @@ function RunningWorkout(): ReactElement {
             <LiveClock accessory={target && <TargetStatus target={target} />} />
             {target && <TargetProgress target={target} />}
             <MachineMetrics />
-            <ResistanceControl />
           </>
         )}
       </Screen>

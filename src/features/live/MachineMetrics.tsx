@@ -16,9 +16,9 @@ export function MachineMetrics({ cadenceDetail }: { cadenceDetail?: ReactNode })
   const styles = useStyles();
   const isCompact = useIsCompact();
   const { usesPace } = EQUIPMENT_TERMS[useLiveWorkout(({ setup }) => setup.equipment)];
-  const padding = isCompact && styles.compact;
+  const padding = isCompact ? styles.compact : styles.regular;
   const tileSize = isCompact ? 'large' : 'huge';
-  const cellProps = { size: isCompact ? 'medium' : 'large', style: styles.cell } as const;
+  const cellProps = { size: isCompact ? 'small' : 'large', style: styles.cell } as const;
   return (
     <>
       <Row align="stretch" style={styles.growing}>
@@ -58,8 +58,9 @@ function Trend({ field, tone }: TrendProps): ReactElement {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   growing: { flexGrow: 1 },
-  tile: { flex: 1, gap: spacing.xs, justifyContent: 'space-around' },
-  grid: { gap: spacing.sm, justifyContent: 'space-around' },
+  tile: { flex: 1, gap: 0, justifyContent: 'space-between' },
+  grid: { gap: 0, justifyContent: 'space-around' },
   cell: { flex: 1 },
+  regular: { paddingVertical: spacing.md },
   compact: { paddingVertical: spacing.sm },
 }));

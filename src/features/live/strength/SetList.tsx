@@ -19,6 +19,8 @@ import { formatClock } from '@/units/quantities';
 import { SetSheet } from './SetSheet';
 import { formatSet } from './setValues';
 
+const COLLAPSED_ROW_COUNT = 3;
+
 /** Numbers each set within its exercise. */
 function numberSets(sets: readonly LoggedSet[]): { set: LoggedSet; label: string }[] {
   const counts = new Map<string, number>();
@@ -39,6 +41,7 @@ export function SetList({ sets, unit }: SetListProps): ReactElement | null {
   const { recording } = useAccount();
   const isResting = useLiveWorkout(({ restSec }) => restSec !== null);
   const [editedId, setEditedId] = useState<number | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
   const rows = numberSets(sets).reverse();
   const edited = rows.find(({ set }) => set.id === editedId);
   const latestSet = sets.at(-1);
@@ -48,7 +51,7 @@ export function SetList({ sets, unit }: SetListProps): ReactElement | null {
     <>
       <RowGroup>
         {isResting && <RestRow onUndo={() => recording.removeSet(latestSet.id)} />}
-        {rows.map(({ set, label }) => (
+        {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map(({ set, label }) => (
           <ListRow
             key={set.id}
             title={label}
@@ -58,6 +61,14 @@ export function SetList({ sets, unit }: SetListProps): ReactElement | null {
             onPress={() => setEditedId(set.id)}
           />
         ))}
+        {rows.length > COLLAPSED_ROW_COUNT && (
+          <ListRow
+            title={isExpanded ? 'Show fewer sets' : `Show all ${rows.length} sets`}
+            titleTone="accent"
+            trailing={null}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </RowGroup>
       {edited && (
         <SetSheet

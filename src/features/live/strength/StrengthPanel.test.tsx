@@ -57,6 +57,16 @@ test('typed reps out of range are refused with the range', async () => {
   expect(screen.getByText('Enter a whole number from 1 to 999.')).toBeOnTheScreen();
 });
 
+test('earlier sets are listed on request', async () => {
+  await startManualWorkout();
+  for (let index = 0; index < 4; index += 1) await pressButton('Log set');
+  expect(screen.queryByText('Goblet squat · Set 1')).toBeNull();
+
+  await pressButton('Show all 4 sets');
+
+  expect(screen.getByText('Goblet squat · Set 1')).toBeOnTheScreen();
+});
+
 test('Undo removes the latest set', async () => {
   await startManualWorkout();
   await pressButton('Log set');
