@@ -1,0 +1,70 @@
+import type { ClassItem, ClassSegment } from '@/api/types';
+import type { ProfileSegment } from '@/components/charts/SegmentProfile';
+
+export type SegmentedClass = Pick<ClassItem, 'durationSec' | 'segments'>;
+
+export interface TimedSegment extends ClassSegment {
+  durationSec: number;
+}
+
+export interface SegmentPosition {
+  index: number;
+  current: TimedSegment;
+  /** Undefined during the last segment. */
+  next: TimedSegment | undefined;
+  remainingSec: number;
+}
+
+/** The intensity of the easiest segment of a class whose segments differ. */
+const MIN_INTENSITY = 0.1;
+const UNIFORM_INTENSITY = 0.5;
+
+export function listTimedSegments({ durationSec, segments }: SegmentedClass): TimedSegment[] {
+  return segments.map((segment, index) => ({
+    ...segment,
+    durationSec: (segments[index + 1]?.startSec ?? durationSec) - segment.startSec,
+  }));
+}
+
+/** Returns null from the end of the class on. `elapsedSec` is the workout's active time. */
+export function findSegmentPosition(
+  workoutClass: SegmentedClass,
+  elapsedSec: number,
+): SegmentPosition | null {
+  const segments = listTimedSegments(workoutClass);
+  const index = segments.findIndex(
+    ({ startSec, durationSec }) => elapsedSec < startSec + durationSec,
+  );
+  const current = segments[index];
+  if (!current) return null;
+  const remainingSec = current.startSec + current.durationSec - elapsedSec;
+  return { index, current, next: segments[index + 1], remainingSec };
+}
+
+/** A dumbbell segment is named after its exercise. */
+export function getSegmentName({ exercise, title }: ClassSegment): string {
+  return exercise ?? title;
+}
+
+/** Comparable only within one class. */
+function estimateEffort(segment: ClassSegment): number {
+  const { exercise, targetCadence, targetResistance, targetReps } = segment;
+  if (exercise) return 20 + (targetReps ?? 10);
+  if (targetCadence === null && targetResistance === null) return 0;
+  return (targetCadence ?? 1) * (targetResistance ?? 1);
+}
+
+/** Returns the bars of the class's profile, scaled from its easiest to its hardest segment. */
+export function buildSegmentProfile(workoutClass: SegmentedClass): ProfileSegment[] {
+  const efforts = workoutClass.segments.map(estimateEffort);
+  const minEffort = Math.min(...efforts);
+  const effortRange = Math.max(...efforts) - minEffort;
+  return listTimedSegments(workoutClass).map((segment) => ({
+    durationSec: segment.durationSec,
+    intensity:
+      effortRange === 0
+        ? UNIFORM_INTENSITY
+        : MIN_INTENSITY +
+          ((1 - MIN_INTENSITY) * (estimateEffort(segment) - minEffort)) / effortRange,
+  }));
+}

@@ -1,0 +1,84 @@
+import type { EnrollmentUpload, PlanDay, WorkoutSession } from '@/api/types';
+
+import { addDays, countDaysBetween, type TrainingDate } from './trainingDate';
+
+export const DAYS_PER_WEEK = 7;
+/** The number of days after its own on which a plan day can still be done. */
+const GRACE_DAY_COUNT = 2;
+
+/** The part of a saved workout that a plan needs. */
+export type LinkedWorkout = Pick<
+  WorkoutSession,
+  'id' | 'planDayNumber' | 'durationSec' | 'distanceM' | 'reps'
+>;
+
+export interface PlanProgress {
+  enrollment: EnrollmentUpload;
+  linkedWorkouts: LinkedWorkout[];
+}
+
+/** `open`: due today or within the grace period, and not done. */
+export type DayStatus = 'done' | 'open' | 'missed' | 'upcoming';
+
+export interface ScheduledDay {
+  dayNumber: number;
+  date: TrainingDate;
+  planDay: PlanDay;
+  status: DayStatus;
+  /** Set when `status` is `done`. */
+  workoutId: string | undefined;
+}
+
+export function getDayNumber({ week, day }: Pick<PlanDay, 'week' | 'day'>): number {
+  return (week - 1) * DAYS_PER_WEEK + day;
+}
+
+/** Returns the workout days in order. A day number that is absent is a rest day. */
+export function buildSchedule(
+  { enrollment, linkedWorkouts }: PlanProgress,
+  today: TrainingDate,
+): ScheduledDay[] {
+  return enrollment.days
+    .map((planDay): ScheduledDay => {
+      const dayNumber = getDayNumber(planDay);
+      const date = addDays(enrollment.startDate, dayNumber - 1);
+      const workoutId = linkedWorkouts.find(({ planDayNumber }) => planDayNumber === dayNumber)?.id;
+      const status = workoutId ? 'done' : getPendingStatus(enrollment, date, today);
+      return { dayNumber, date, planDay, status, workoutId };
+    })
+    .sort((first, second) => first.dayNumber - second.dayNumber);
+}
+
+function getPendingStatus(
+  { state }: EnrollmentUpload,
+  date: TrainingDate,
+  today: TrainingDate,
+): DayStatus {
+  const ageDays = countDaysBetween(date, today);
+  if (state !== 'active' || ageDays > GRACE_DAY_COUNT) return 'missed';
+  return ageDays >= 0 ? 'open' : 'upcoming';
+}
+
+export function countDays(schedule: ScheduledDay[], status: DayStatus): number {
+  return schedule.filter((day) => day.status === status).length;
+}
+
+export function isScheduleComplete(schedule: ScheduledDay[]): boolean {
+  return schedule.every(({ status }) => status === 'done' || status === 'missed');
+}
+
+/** Returns today's workout day, or on a rest day the oldest open one. */
+export function findDueDay(
+  schedule: ScheduledDay[],
+  today: TrainingDate,
+): ScheduledDay | undefined {
+  return (
+    schedule.find(({ date }) => date === today) ?? schedule.find(({ status }) => status === 'open')
+  );
+}
+
+/** Returns the plan week that contains `today`, clamped to 1–`weeks`. */
+export function getCurrentWeek({ startDate, weeks }: EnrollmentUpload, today: TrainingDate): number {
+  const week = Math.floor(countDaysBetween(startDate, today) / DAYS_PER_WEEK) + 1;
+  return Math.min(Math.max(week, 1), weeks);
+}
