@@ -1,9 +1,7 @@
-import type { ClassItem, ClassSegment } from '@/api/types';
 import type { ProfileSegment } from '@/components/charts/SegmentProfile';
+import type { WorkoutClass, WorkoutSegment } from '@/features/recording/workoutSetup';
 
-export type SegmentedClass = Pick<ClassItem, 'durationSec' | 'segments'>;
-
-export interface TimedSegment extends ClassSegment {
+export interface TimedSegment extends WorkoutSegment {
   durationSec: number;
 }
 
@@ -19,7 +17,7 @@ export interface SegmentPosition {
 const MIN_INTENSITY = 0.1;
 const UNIFORM_INTENSITY = 0.5;
 
-export function listTimedSegments({ durationSec, segments }: SegmentedClass): TimedSegment[] {
+export function listTimedSegments({ durationSec, segments }: WorkoutClass): TimedSegment[] {
   return segments.map((segment, index) => ({
     ...segment,
     durationSec: (segments[index + 1]?.startSec ?? durationSec) - segment.startSec,
@@ -28,7 +26,7 @@ export function listTimedSegments({ durationSec, segments }: SegmentedClass): Ti
 
 /** Returns null from the end of the class on. `elapsedSec` is the workout's active time. */
 export function findSegmentPosition(
-  workoutClass: SegmentedClass,
+  workoutClass: WorkoutClass,
   elapsedSec: number,
 ): SegmentPosition | null {
   const segments = listTimedSegments(workoutClass);
@@ -42,20 +40,20 @@ export function findSegmentPosition(
 }
 
 /** A dumbbell segment is named after its exercise. */
-export function getSegmentName({ exercise, title }: ClassSegment): string {
+export function getSegmentName({ exercise, title }: WorkoutSegment): string {
   return exercise ?? title;
 }
 
 /** Comparable only within one class. */
-function estimateEffort(segment: ClassSegment): number {
+function estimateEffort(segment: WorkoutSegment): number {
   const { exercise, targetCadence, targetResistance, targetReps } = segment;
   if (exercise) return 20 + (targetReps ?? 10);
-  if (targetCadence === null && targetResistance === null) return 0;
+  if (!targetCadence && !targetResistance) return 0;
   return (targetCadence ?? 1) * (targetResistance ?? 1);
 }
 
 /** Returns the bars of the class's profile, scaled from its easiest to its hardest segment. */
-export function buildSegmentProfile(workoutClass: SegmentedClass): ProfileSegment[] {
+export function buildSegmentProfile(workoutClass: WorkoutClass): ProfileSegment[] {
   const efforts = workoutClass.segments.map(estimateEffort);
   const minEffort = Math.min(...efforts);
   const effortRange = Math.max(...efforts) - minEffort;

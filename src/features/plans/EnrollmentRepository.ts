@@ -9,9 +9,8 @@ import type { JsonStorage } from '@/storage/JsonStorage';
 import type { UploadChannel, UploadQueue } from '@/sync/UploadQueue';
 
 import { LinkedWorkoutIndex } from './LinkedWorkoutIndex';
-import { buildSchedule, isScheduleComplete, type PlanProgress } from './planSchedule';
+import { buildEnrollment, buildSchedule, isScheduleComplete, type PlanProgress } from './planSchedule';
 import type { TrainingCalendar } from './TrainingCalendar';
-import { addDays } from './trainingDate';
 
 const ENROLLMENT_KEY = 'latest';
 
@@ -60,13 +59,11 @@ export class EnrollmentRepository {
   }
 
   /** Leaves any active plan, and starts `plan` on the next training date. */
-  join({ id: planId, title: planTitle, weeks, days }: Plan): Promise<void> {
+  join(plan: Plan): Promise<void> {
     const { calendar, generateId } = this.dependencies;
     return this.applyChange(async () => {
       await this.endEnrollment('abandoned');
-      const startDate = addDays(calendar.today, 1);
-      const id = generateId();
-      await this.save({ id, planId, planTitle, weeks, days, startDate, state: 'active' });
+      await this.save(buildEnrollment(generateId(), plan, calendar.today));
     });
   }
 

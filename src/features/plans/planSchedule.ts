@@ -1,4 +1,4 @@
-import type { EnrollmentUpload, PlanDay, WorkoutSession } from '@/api/types';
+import type { EnrollmentUpload, Plan, PlanDay, WorkoutSession } from '@/api/types';
 
 import { addDays, countDaysBetween, type TrainingDate } from './trainingDate';
 
@@ -29,7 +29,13 @@ export interface ScheduledDay {
   workoutId: string | undefined;
 }
 
-export function getDayNumber({ week, day }: Pick<PlanDay, 'week' | 'day'>): number {
+/** Returns a snapshot of `plan` that starts on the next training date. */
+export function buildEnrollment(id: string, plan: Plan, today: TrainingDate): EnrollmentUpload {
+  const { id: planId, title: planTitle, weeks, days } = plan;
+  return { id, planId, planTitle, weeks, days, startDate: addDays(today, 1), state: 'active' };
+}
+
+function getDayNumber({ week, day }: PlanDay): number {
   return (week - 1) * DAYS_PER_WEEK + day;
 }
 
@@ -68,10 +74,10 @@ export function isScheduleComplete(schedule: ScheduledDay[]): boolean {
 }
 
 /** Returns today's workout day, or on a rest day the oldest open one. */
-export function findDueDay(
-  schedule: ScheduledDay[],
+export function findDueDay<Day extends ScheduledDay>(
+  schedule: Day[],
   today: TrainingDate,
-): ScheduledDay | undefined {
+): Day | undefined {
   return (
     schedule.find(({ date }) => date === today) ?? schedule.find(({ status }) => status === 'open')
   );

@@ -1,0 +1,78 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import type { Plan } from '@/api/types';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/features/account/AccountContext';
+import { useServices } from '@/services/ServicesContext';
+
+const SAVE_FAILED_TEXT = 'We couldn’t save that. Free up some space on your phone and try again.';
+
+export function JoinButton({ plan }: { plan: Plan }): ReactElement {
+  const { enrollments } = useAccount();
+  const { snackbar } = useServices();
+  const enrollment = useStore(enrollments.store, ({ progress }) => progress?.enrollment);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isRepeat = enrollment?.planId === plan.id && enrollment.state === 'completed';
+
+  function joinPlan(): void {
+    setIsConfirming(false);
+    enrollments.join(plan).then(
+      () => snackbar.show({ text: 'You’re in. Day 1 is tomorrow.' }),
+      () => snackbar.show({ text: SAVE_FAILED_TEXT }),
+    );
+  }
+
+  return (
+    <>
+      <Text variant="caption" align="center">
+        Starts tomorrow. You can leave at any time.
+      </Text>
+      <Button
+        label={isRepeat ? 'Join again' : 'Join'}
+        onPress={enrollment?.state === 'active' ? () => setIsConfirming(true) : joinPlan}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        icon={Repeat}
+        title={`Switch to ${plan.title}?`}
+        message={`You’ll leave ${enrollment?.planTitle}. Your workouts stay in History.`}
+        confirmLabel="Switch plan"
+        onConfirm={joinPlan}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function LeaveButton({ planTitle }: { planTitle: string }): ReactElement {
+  const { enrollments } = useAccount();
+  const { snackbar } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function leavePlan(): void {
+    setIsConfirming(false);
+    enrollments.leave().catch(() => snackbar.show({ text: SAVE_FAILED_TEXT }));
+  }
+
+  return (
+    <>
+      <Button label="Leave" variant="secondary" size="small" onPress={() => setIsConfirming(true)} />
+      <ConfirmSheet
+        visible={isConfirming}
+        icon={LogOut}
+        title={`Leave ${planTitle}?`}
+        message="Your workouts stay in History. If you join again, you start from day 1."
+        confirmLabel="Leave plan"
+        cancelLabel="Stay"
+        isDestructive
+        onConfirm={leavePlan}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
