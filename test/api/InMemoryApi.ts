@@ -1,6 +1,7 @@
 import { addAccountRoutes } from './accountRoutes';
 import { addDeviceRoutes, addManualRoutes } from './deviceRoutes';
 import { HttpRouter } from './HttpRouter';
+import { addTrainingRoutes } from './trainingRoutes';
 import { UserDirectory } from './UserDirectory';
 import { addWorkoutRoutes } from './workoutRoutes';
 
@@ -10,5 +11,6 @@ export class InMemoryApi extends HttpRouter {
   readonly devices = addDeviceRoutes(this, this.users);
   readonly manuals = addManualRoutes(this);
   readonly accounts = addAccountRoutes(this, this.users);
+  readonly training = addTrainingRoutes(this, this.users);
   readonly workouts = addWorkoutRoutes(this, this.users);
 }

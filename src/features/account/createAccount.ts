@@ -3,10 +3,14 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/ApiClient';
 import { QueryCache } from '@/api/queryCache';
 import type { User } from '@/api/types';
+import { Catalogue } from '@/features/classes/Catalogue';
 import { DeviceManager } from '@/features/devices/DeviceManager';
 import { HealthSyncService } from '@/features/health/HealthSyncService';
 import { NotificationManager } from '@/features/notifications/NotificationManager';
 import { PersonalBestRepository } from '@/features/personalBests/PersonalBestRepository';
+import { EnrollmentRepository } from '@/features/plans/EnrollmentRepository';
+import { TrainingCalendar } from '@/features/plans/TrainingCalendar';
+import { DailyRecommendation } from '@/features/recommendation/DailyRecommendation';
 import { RecordingManager } from '@/features/recording/RecordingManager';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Services } from '@/services/services';
@@ -30,6 +34,10 @@ export interface Account extends AccountLifecycle {
   personalBests: PersonalBestRepository;
   health: HealthSyncService;
   notifications: NotificationManager;
+  catalogue: Catalogue;
+  calendar: TrainingCalendar;
+  enrollments: EnrollmentRepository;
+  recommendation: DailyRecommendation;
   recording: RecordingManager;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
@@ -49,6 +57,24 @@ export async function createAccount(
   const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
   const personalBests = new PersonalBestRepository(storage, workouts);
   const health = new HealthSyncService(storage.createScope('health'), services, workouts);
+  const catalogue = new Catalogue(api, queryCache.client);
+  const calendar = new TrainingCalendar(services.clock);
+  const enrollments = new EnrollmentRepository({
+    api,
+    calendar,
+    generateId: services.generateId,
+    storage: storage.createScope('enrollments'),
+    uploadQueue,
+    workouts,
+  });
+  const recommendation = new DailyRecommendation({
+    calendar,
+    catalogue,
+    devices,
+    profile,
+    storage,
+    workouts,
+  });
   const recording = new RecordingManager({
     backgroundExecution: services.backgroundExecution,
     clock: services.clock,
@@ -68,6 +94,10 @@ export async function createAccount(
     workouts,
     health,
     notifications,
+    catalogue,
+    calendar,
+    enrollments,
+    recommendation,
     // Last, because loading can save a recovered workout, which its observers must see.
     recording,
   ]);
@@ -86,6 +116,10 @@ export async function createAccount(
     personalBests,
     health,
     notifications,
+    catalogue,
+    calendar,
+    enrollments,
+    recommendation,
     recording,
     waitUntilIdle: () => recording.waitUntilIdle(),
   };

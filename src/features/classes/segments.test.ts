@@ -1,5 +1,5 @@
-import { createClass, createDumbbellClass, createSegment } from '../../../test/catalogue';
 import { buildSegmentProfile, findSegmentPosition } from './segments';
+import { createClass, createDumbbellClass, createSegment } from '../../../test/catalogue';
 
 test.each([
   [0, 'Warm-up', 60, 'Sprint'],

@@ -38,7 +38,8 @@ export function HomePlanCard(): ReactElement {
   }
   const { enrollment, today } = plan;
   const openPlan = (): void => router.push(`/plans/${enrollment.planId}`);
-  if (enrollment.state === 'completed') return <PlanCompletionCard plan={plan} onPress={openPlan} />;
+  if (enrollment.state === 'completed')
+    return <PlanCompletionCard plan={plan} onPress={openPlan} />;
 
   const week = getCurrentWeek(enrollment, today);
   return (

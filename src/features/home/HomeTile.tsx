@@ -15,7 +15,13 @@ interface HomeTileProps {
   children: ReactNode;
 }
 
-export function HomeTile({ label, value, caption, onPress, children }: HomeTileProps): ReactElement {
+export function HomeTile({
+  label,
+  value,
+  caption,
+  onPress,
+  children,
+}: HomeTileProps): ReactElement {
   return (
     <Card onPress={onPress} style={{ flex: 1, gap: spacing.sm, justifyContent: 'space-between' }}>
       <Metric label={label} value={value} />

@@ -61,7 +61,12 @@ export function LeaveButton({ planTitle }: { planTitle: string }): ReactElement 
 
   return (
     <>
-      <Button label="Leave" variant="secondary" size="small" onPress={() => setIsConfirming(true)} />
+      <Button
+        label="Leave"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         visible={isConfirming}
         icon={LogOut}

@@ -22,7 +22,10 @@ function getProgress(account: Account) {
 }
 
 async function savePlanWorkout(account: Account, planDayNumber: number) {
-  const workout = createWorkout({ enrollmentId: getProgress(account).enrollment.id, planDayNumber });
+  const workout = createWorkout({
+    enrollmentId: getProgress(account).enrollment.id,
+    planDayNumber,
+  });
   await account.workouts.save(workout, []);
   await jest.advanceTimersByTimeAsync(0);
   return workout;

@@ -9,7 +9,12 @@ import type { JsonStorage } from '@/storage/JsonStorage';
 import type { UploadChannel, UploadQueue } from '@/sync/UploadQueue';
 
 import { LinkedWorkoutIndex } from './LinkedWorkoutIndex';
-import { buildEnrollment, buildSchedule, isScheduleComplete, type PlanProgress } from './planSchedule';
+import {
+  buildEnrollment,
+  buildSchedule,
+  isScheduleComplete,
+  type PlanProgress,
+} from './planSchedule';
 import type { TrainingCalendar } from './TrainingCalendar';
 
 const ENROLLMENT_KEY = 'latest';

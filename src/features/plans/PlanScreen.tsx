@@ -49,7 +49,10 @@ export function PlanScreen(): ReactElement {
         <StateView
           icon={SearchX}
           title="This plan is no longer available"
-          action={{ label: 'Browse plans', onPress: () => router.dismissTo('/train?section=plans') }}
+          action={{
+            label: 'Browse plans',
+            onPress: () => router.dismissTo('/train?section=plans'),
+          }}
         />
       )}
     </Screen>

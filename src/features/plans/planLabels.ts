@@ -1,7 +1,6 @@
-import type { EnrollmentUpload, Equipment } from '@/api/types';
+import type { DistanceUnit, EnrollmentUpload, Equipment } from '@/api/types';
 import { formatTarget } from '@/features/live/formatTarget';
 import type { WorkoutSetup } from '@/features/recording/workoutSetup';
-import type { DistanceUnit } from '@/units/conversions';
 import { formatRelativeDay, formatWeekday } from '@/units/dates';
 import { formatCount, formatDuration, joinQuantity } from '@/units/quantities';
 

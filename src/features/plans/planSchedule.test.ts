@@ -1,7 +1,7 @@
-import { createEnrollment } from '../../../test/catalogue';
-import { createWorkout } from '../../../test/factories';
 import { buildSchedule, findDueDay, getCurrentWeek, isScheduleComplete } from './planSchedule';
 import { getTrainingDate } from './trainingDate';
+import { createEnrollment } from '../../../test/catalogue';
+import { createWorkout } from '../../../test/factories';
 
 function buildTestSchedule(today: string, doneDays: number[] = []) {
   const linkedWorkouts = doneDays.map((planDayNumber) => createWorkout({ planDayNumber }));

@@ -84,7 +84,10 @@ export function findDueDay<Day extends ScheduledDay>(
 }
 
 /** Returns the plan week that contains `today`, clamped to 1–`weeks`. */
-export function getCurrentWeek({ startDate, weeks }: EnrollmentUpload, today: TrainingDate): number {
+export function getCurrentWeek(
+  { startDate, weeks }: EnrollmentUpload,
+  today: TrainingDate,
+): number {
   const week = Math.floor(countDaysBetween(startDate, today) / DAYS_PER_WEEK) + 1;
   return Math.min(Math.max(week, 1), weeks);
 }

@@ -4,7 +4,12 @@ import { createFreeSetup } from '@/features/freeMode/freeWorkout';
 import type { WorkoutSetup } from '@/features/recording/workoutSetup';
 import { EQUIPMENT_KINDS } from '@/units/equipment';
 
-import { buildEnrollment, buildSchedule, type PlanProgress, type ScheduledDay } from './planSchedule';
+import {
+  buildEnrollment,
+  buildSchedule,
+  type PlanProgress,
+  type ScheduledDay,
+} from './planSchedule';
 import type { TrainingDate } from './trainingDate';
 
 /** The duration of the free workout that replaces a class which is no longer published. */
@@ -47,18 +52,16 @@ export function buildPlanView(
   today: TrainingDate,
 ): PlanView {
   const { enrollment } = progress;
-  const days = buildSchedule(progress, today).map(
-    (day): PlanViewDay => ({
-      ...day,
-      setup: {
-        ...(findDaySetup(day.planDay, classes) ?? createSubstituteSetup(enrollment, classes)),
-        source: 'plan',
-        refId: enrollment.planId,
-        enrollmentId: enrollment.id,
-        planDayNumber: day.dayNumber,
-      },
-    }),
-  );
+  const days = buildSchedule(progress, today).map((day): PlanViewDay => ({
+    ...day,
+    setup: {
+      ...(findDaySetup(day.planDay, classes) ?? createSubstituteSetup(enrollment, classes)),
+      source: 'plan',
+      refId: enrollment.planId,
+      enrollmentId: enrollment.id,
+      planDayNumber: day.dayNumber,
+    },
+  }));
   const equipment = EQUIPMENT_KINDS.filter((kind) =>
     days.some(({ setup }) => setup.equipment === kind),
   );

@@ -1,8 +1,8 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
-import type { DeviceKind } from '@/api/types';
 import type { ProfileRepository } from '@/features/account/ProfileRepository';
 import type { Catalogue } from '@/features/classes/Catalogue';
+import type { DeviceManager } from '@/features/devices/DeviceManager';
 import type { TrainingCalendar } from '@/features/plans/TrainingCalendar';
 import type { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Cancel } from '@/services/clock';
@@ -16,9 +16,7 @@ const RECENT_WORKOUT_COUNT = 30;
 interface RecommendationDependencies {
   calendar: TrainingCalendar;
   catalogue: Catalogue;
-  devices: {
-    store: Pick<StoreApi<{ devices: { kind: DeviceKind }[] }>, 'getState' | 'subscribe'>;
-  };
+  devices: DeviceManager;
   profile: ProfileRepository;
   storage: JsonStorage;
   workouts: WorkoutRepository;

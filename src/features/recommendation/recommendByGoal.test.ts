@@ -1,6 +1,6 @@
+import { recommendByGoal, type RecommendationInputs } from './recommendByGoal';
 import { createClass } from '../../../test/catalogue';
 import { createWorkout } from '../../../test/factories';
-import { recommendByGoal, type RecommendationInputs } from './recommendByGoal';
 
 const YESTERDAY = '2027-01-12T18:00:00Z';
 const CLASSES = [

@@ -109,7 +109,8 @@ export function recommendByGoal(inputs: RecommendationInputs): GoalRecommendatio
   const isOffGoal = classItem !== undefined && !classItem.goals.includes(goal);
   const reasons = [
     !isOffGoal && GOAL_REASONS[goal],
-    avoidedEquipment && `A change from yesterday’s ${EQUIPMENT_TERMS[avoidedEquipment].workoutNoun}`,
+    avoidedEquipment &&
+      `A change from yesterday’s ${EQUIPMENT_TERMS[avoidedEquipment].workoutNoun}`,
   ].filter(Boolean);
   const reason = `${reasons.join('. ') || 'Picked for the equipment you have'}.`;
   return { date: today, goal, equipment, classId: classItem?.id ?? null, reason };
