@@ -7,6 +7,7 @@ import type { Phone } from './Phone';
 
 export async function openFreeMode(phone: Phone, equipment: Equipment): Promise<void> {
   await phone.openTab('Train');
+  await phone.page.getByRole('radio', { name: 'Free mode', exact: true }).click();
   await phone.page.getByRole('radio', { name: DEVICE_KIND_NAMES[equipment], exact: true }).click();
 }
 
