@@ -1,5 +1,6 @@
 import { systemAppState } from '@/services/appState';
 import type { Services } from '@/services/services';
+import { systemSocketConnector } from '@/services/sockets';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
@@ -11,6 +12,7 @@ import { FakeSnackbar } from '../test/FakeSnackbar';
 import type { FakeHealthStore } from '../test/health/FakeHealthStore';
 import { FakeBackgroundExecution } from '../test/recording/FakeBackgroundExecution';
 import { SimulatedNetwork } from '../test/SimulatedNetwork';
+import { SimulatedSocketConnector } from '../test/SimulatedSocketConnector';
 import { SimulatedCentral } from './simulators/SimulatedCentral';
 import { AdjustableClock } from './standIns/AdjustableClock';
 import { createDevHealthStore } from './standIns/createDevHealthStore';
@@ -66,6 +68,7 @@ export async function createDevServices(): Promise<DevServices> {
     secureStorage: new FakeSecureStorage(AsyncStorage),
     share: new PreviewShareSheet(snackbar),
     snackbar,
+    sockets: new SimulatedSocketConnector(network, systemSocketConnector),
     storage: AsyncStorage,
   };
 }

@@ -14,6 +14,7 @@ import { FakeHealthStore } from './health/FakeHealthStore';
 import { MemoryStorage } from './MemoryStorage';
 import { FakeBackgroundExecution } from './recording/FakeBackgroundExecution';
 import { SimulatedNetwork } from './SimulatedNetwork';
+import { SimulatedSocketConnector } from './SimulatedSocketConnector';
 import { SimulatedCentral } from '../dev/simulators/SimulatedCentral';
 import { FakePushGateway } from '../dev/standIns/FakePushGateway';
 
@@ -54,6 +55,7 @@ export function createTestServices({
     secureStorage: new FakeSecureStorage(storage),
     share: new FakeShareSheet(),
     snackbar: new FakeSnackbar(),
+    sockets: new SimulatedSocketConnector(network, server.leaderboards),
     storage,
   };
 }

@@ -6,6 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { systemAppState } from '@/services/appState';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
+import { systemSocketConnector } from '@/services/sockets';
 import { createRootStorage } from '@/storage/JsonStorage';
 
 import { createBackgroundExecution } from './backgroundExecution';
@@ -44,6 +45,7 @@ export function createNativeServices(): Services {
     secureStorage: nativeSecureStorage,
     share: nativeShareSheet,
     snackbar: nativeSnackbar,
+    sockets: systemSocketConnector,
     storage: AsyncStorage,
   };
 }

@@ -13,6 +13,7 @@ import type { ReminderScheduler } from './reminders';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './share';
 import type { Snackbar } from './snackbar';
+import type { SocketConnector } from './sockets';
 
 /** Everything that the app needs from the platform. An entry point builds it. */
 export interface Services {
@@ -33,5 +34,6 @@ export interface Services {
   secureStorage: SecureStorage;
   share: ShareSheet;
   snackbar: Snackbar;
+  sockets: SocketConnector;
   storage: KeyValueStorage;
 }

@@ -1,6 +1,7 @@
 import { addAccountRoutes } from './accountRoutes';
 import { addDeviceRoutes, addManualRoutes } from './deviceRoutes';
 import { HttpRouter } from './HttpRouter';
+import { LeaderboardDirectory } from './LeaderboardDirectory';
 import { addTrainingRoutes } from './trainingRoutes';
 import { UserDirectory } from './UserDirectory';
 import { addWorkoutRoutes } from './workoutRoutes';
@@ -12,5 +13,6 @@ export class InMemoryApi extends HttpRouter {
   readonly manuals = addManualRoutes(this);
   readonly accounts = addAccountRoutes(this, this.users);
   readonly training = addTrainingRoutes(this, this.users);
+  readonly leaderboards = new LeaderboardDirectory(this, this.users);
   readonly workouts = addWorkoutRoutes(this, this.users);
 }
