@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_PUSH_TOKEN } from '../../../dev/standIns/FakePushGateway';
 import { createTestServices } from '../../../test/createTestServices';
+import { selectOption } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 async function setReminderSwitch(isEnabled) {
@@ -28,9 +29,9 @@ test('the reminder is first scheduled for 18:00', async () => {
 });
 
 test('choosing a time reschedules the reminder', async () => {
-  const { services, account } = await enableReminder();
+  const { services } = await enableReminder();
 
-  await act(() => account.notifications.updateReminder({ minuteOfDay: 7 * 60 + 30 }));
+  await selectOption('Remind me at', '450');
 
   expect(services.reminders.store.getState().reminder.minuteOfDay).toBe(450);
 });

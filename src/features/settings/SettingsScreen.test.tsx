@@ -3,12 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpError } from '../../../test/api/HttpRouter';
 import { createTestServices } from '../../../test/createTestServices';
 import { createSamples, createWorkout } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
 
 async function fetchProfile(account) {
   return (await account.api.get('/me')).profile;
