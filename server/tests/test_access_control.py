@@ -24,7 +24,7 @@ RECORD_NAME_BY_PATH_PARAMETER = {
     "record_id": "body_record",
     "export_id": "export",
 }
-SHARED_PATH_VALUES = {"model": "B94", "board_id": "weekly-distance"}
+SHARED_PATH_VALUES = {"model": "B94", "board_id": "distance"}
 RECORD_NAME_BY_SCHEMA = {
     "Device": "device",
     "WorkoutSessionUpload": "workout",

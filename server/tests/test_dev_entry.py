@@ -53,11 +53,13 @@ def test_repeated_seed_changes_nothing(seed_at, engine):
     assert dump_tables(engine) == expected_rows
 
 
-def test_seed_at_the_start_of_a_week_gives_each_member_a_workout(seed_at, db_session):
+def test_seed_at_the_start_of_a_week_gives_each_member_and_the_demo_login_a_workout(
+    seed_at, db_session
+):
     seed_at(INITIAL_TIME)
     week_start = INITIAL_TIME + timedelta(days=4, hours=12)
 
     seed_at(week_start + timedelta(minutes=1))
 
     query = select(WorkoutSessionRow.user_id).where(WorkoutSessionRow.started_at >= week_start)
-    assert len(set(db_session.exec(query))) == len(seed.MEMBER_NAMES)
+    assert len(set(db_session.exec(query))) == len(seed.MEMBER_NAMES) + 1

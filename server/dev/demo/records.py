@@ -6,6 +6,7 @@ from random import Random
 from statistics import fmean
 from uuid import UUID
 
+from dev.content import SAMPLE_CLASS_ID
 from dev.demo.samples import generate_cardio_samples, generate_strength_samples
 from homestretch.body.schemas import BodyRecord, BodySource
 from homestretch.workouts.schemas import (
@@ -60,10 +61,15 @@ def compute_best_power(powers: list[float]) -> float | None:
 
 
 def generate_workout(
-    workout_id: UUID, started_at: datetime, equipment: Equipment, fitness: float
+    workout_id: UUID,
+    started_at: datetime,
+    equipment: Equipment,
+    fitness: float,
+    duration_sec: int | None = None,
 ) -> WorkoutSessionUpload:
     random = Random(workout_id.int)
-    duration_sec = random.choice(DURATIONS_MIN[equipment]) * 60 + random.randrange(50)
+    if duration_sec is None:
+        duration_sec = random.choice(DURATIONS_MIN[equipment]) * 60 + random.randrange(50)
     if equipment == Equipment.DUMBBELL:
         strength_sets = generate_strength_sets(random, fitness)
         samples = generate_strength_samples(duration_sec, len(strength_sets))
@@ -100,6 +106,17 @@ def generate_workout(
         plan_day_number=None,
         samples=samples,
     )
+
+
+def generate_class_ride(
+    workout_id: UUID, started_at: datetime, fitness: float
+) -> WorkoutSessionUpload:
+    """A complete attempt at the class that has the sample season."""
+    workout = generate_workout(workout_id, started_at, Equipment.BIKE, fitness, 20 * 60)
+    workout.source = WorkoutSource.CLASS
+    workout.title = "Power Intervals"
+    workout.class_id = workout.ref_id = str(SAMPLE_CLASS_ID)
+    return workout
 
 
 def generate_body_record(

@@ -1,5 +1,7 @@
 """Test logins and sample members. Ids derive from the date, so a rerun adds only the new days."""
 
+import math
+from calendar import MONDAY, SATURDAY, SUNDAY, THURSDAY, TUESDAY
 from collections.abc import Iterator
 from datetime import datetime, timedelta
 from random import Random
@@ -7,7 +9,7 @@ from uuid import UUID, uuid5
 
 from sqlmodel import Session, select
 
-from dev.demo.records import generate_body_record, generate_workout
+from dev.demo.records import generate_body_record, generate_class_ride, generate_workout
 from homestretch.body.models import BodyRecordRow
 from homestretch.body.service import create_body_record
 from homestretch.devices.schemas import Device, DeviceKind, DeviceProtocol
@@ -22,16 +24,13 @@ from homestretch.workouts.service import create_workout
 
 HISTORY_DAY_COUNT = 183
 HEIGHT_CM = 178
-# Monday first. Rest days are never consecutive, so the last workout is always recent.
-DEMO_SCHEDULE = [
-    [Equipment.BIKE],
-    [Equipment.DUMBBELL],
-    [],
-    [Equipment.ROWER],
-    [],
-    [Equipment.BIKE],
-    [Equipment.SKI, Equipment.ELLIPTICAL, Equipment.DUMBBELL],
-]
+# Monday is the sample class. Rest days are never consecutive, so the last workout is always recent.
+DEMO_SCHEDULE = {
+    TUESDAY: [Equipment.DUMBBELL],
+    THURSDAY: [Equipment.ROWER],
+    SATURDAY: [Equipment.BIKE],
+    SUNDAY: [Equipment.SKI, Equipment.ELLIPTICAL, Equipment.DUMBBELL],
+}
 DEMO_DEVICES = [
     (DeviceKind.BIKE, DeviceProtocol.FTMS, "Garage bike"),
     (DeviceKind.ROWER, DeviceProtocol.FTMS, "Rower"),
@@ -73,7 +72,7 @@ def seed_database(db_session: Session, now: datetime) -> None:
     seed_demo_login(db_session, now)
     for index, display_name in enumerate(MEMBER_NAMES, start=1):
         user = seed_user(db_session, f"member{index}@homestretch.test", display_name, now)
-        seed_current_week(db_session, user, Random(index), now)
+        seed_member_workouts(db_session, user, Random(index), now)
 
 
 def seed_user(db_session: Session, email: str, display_name: str, created_at: datetime) -> UserRow:
@@ -100,24 +99,47 @@ def seed_demo_login(db_session: Session, now: datetime) -> None:
     user = seed_user(db_session, email, "Sam", now - timedelta(days=HISTORY_DAY_COUNT))
     if is_new:
         seed_devices(db_session, user, now)
-    workout_ids = list_record_ids(db_session, WorkoutSessionRow, user)
-    body_record_ids = list_record_ids(db_session, BodyRecordRow, user)
+    seed_body_records(db_session, user, now)
+    seed_demo_workouts(db_session, user, now)
+
+
+def compute_progress(user: UserRow, day: datetime) -> float:
+    """Rise from 0 ever more slowly, and never pass 1, however old the database gets."""
+    return 1 - math.pow(0.5, (day - user.created_at).days / 90)
+
+
+def seed_body_records(db_session: Session, user: UserRow, now: datetime) -> None:
+    record_ids = list_record_ids(db_session, BodyRecordRow, user)
     for day in iterate_days(user.created_at, now):
         random = Random(day.toordinal())
         record_id = uuid5(user.id, f"body-record:{day.date()}")
-        workout_id = uuid5(user.id, f"workout:{day.date()}")
-        # Improvement slows down and never passes 1, however old the database gets.
-        progress = 1 - 0.5 ** ((day - user.created_at).days / 90)
         measured_at = day + timedelta(hours=6, minutes=random.randrange(40))
-        if random.random() < 0.88 and measured_at <= now and record_id not in body_record_ids:
+        if random.random() < 0.88 and measured_at <= now and record_id not in record_ids:
+            progress = compute_progress(user, day)
             record = generate_body_record(record_id, measured_at, HEIGHT_CM, progress)
             create_body_record(db_session, user.id, record)
+
+
+def seed_demo_workouts(db_session: Session, user: UserRow, now: datetime) -> None:
+    workout_ids = list_record_ids(db_session, WorkoutSessionRow, user)
+    latest_start = now - timedelta(hours=1)
+    for day in iterate_days(user.created_at, now):
+        workout_id = uuid5(user.id, f"workout:{day.date()}")
+        if workout_id in workout_ids:
+            continue
+        random = Random(day.toordinal())
         started_at = day + timedelta(hours=random.choice([7, 17, 18]), minutes=random.randrange(60))
-        options = DEMO_SCHEDULE[day.weekday()]
-        if options and started_at + timedelta(hours=1) <= now and workout_id not in workout_ids:
+        fitness = 0.8 + 0.4 * compute_progress(user, day)
+        if day.weekday() == MONDAY:
+            # Earlier than usual if necessary, so that the demo login always has a rank.
+            started_at = max(day, min(started_at, latest_start))
+            workout = generate_class_ride(workout_id, started_at, fitness)
+            create_workout(db_session, user.id, workout, now)
+        elif day.weekday() in DEMO_SCHEDULE and started_at <= latest_start:
+            options = DEMO_SCHEDULE[day.weekday()]
             equipment = options[day.toordinal() // 7 % len(options)]
-            workout = generate_workout(workout_id, started_at, equipment, 0.8 + 0.4 * progress)
-            create_workout(db_session, user.id, workout)
+            workout = generate_workout(workout_id, started_at, equipment, fitness)
+            create_workout(db_session, user.id, workout, now)
 
 
 def seed_devices(db_session: Session, user: UserRow, now: datetime) -> None:
@@ -134,18 +156,23 @@ def seed_devices(db_session: Session, user: UserRow, now: datetime) -> None:
         save_device(db_session, user.id, device)
 
 
-def seed_current_week(db_session: Session, user: UserRow, random: Random, now: datetime) -> None:
-    """Every member trains at 00:00 UTC on Monday, so that the boards are never empty."""
+def seed_member_workouts(db_session: Session, user: UserRow, random: Random, now: datetime) -> None:
+    """Add the Monday class of each week of the sample season, and this week's other workouts."""
     fitness = random.uniform(0.7, 1.4)
-    weekdays = {0, *random.sample(range(1, 7), random.randint(0, 3))}
-    favorite_equipment = random.sample(list(Equipment), 2)
+    weekdays = random.sample(range(1, 7), random.randint(0, 2))
+    equipment = random.choice(list(Equipment))
+    week_start = now - timedelta(days=now.weekday())
+    season_week_count = random.choice([0, 1, 2, 2])
     workout_ids = list_record_ids(db_session, WorkoutSessionRow, user)
-    for day in iterate_days(now - timedelta(days=now.weekday()), now):
+    for day in iterate_days(week_start - timedelta(weeks=season_week_count), now):
         workout_id = uuid5(user.id, f"workout:{day.date()}")
-        equipment = random.choice([Equipment.BIKE, *favorite_equipment])
-        if day.weekday() in weekdays and workout_id not in workout_ids:
+        if workout_id in workout_ids:
+            continue
+        if day.weekday() == MONDAY:
+            create_workout(db_session, user.id, generate_class_ride(workout_id, day, fitness), now)
+        elif day.weekday() in weekdays and day.date() >= week_start.date():
             workout = generate_workout(workout_id, day, equipment, fitness)
-            create_workout(db_session, user.id, workout)
+            create_workout(db_session, user.id, workout, now)
 
 
 def list_record_ids(db_session: Session, row_class: type[SyncedRow], user: UserRow) -> set[UUID]:
