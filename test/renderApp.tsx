@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Profiler, type ReactElement, type ReactNode, useEffect } from 'react';
 
 import type { Profile } from '@/api/types';
 import { AppProviders, startRuntime } from '@/AppRuntime';
@@ -19,6 +19,8 @@ interface RenderOptions {
   profile?: Profile | null;
   /** Runs in an earlier launch of the app, to put data on the phone. */
   prepare?: (account: Account, services: TestServices) => unknown;
+  /** Called on each React commit. */
+  onCommit?: () => void;
 }
 
 interface RenderedApp {
@@ -41,6 +43,7 @@ export async function renderApp({
   signIn = true,
   profile = createProfile(),
   prepare,
+  onCommit = () => undefined,
 }: RenderOptions = {}): Promise<RenderedApp> {
   const account = signIn ? await openTestAccount(services, { profile }) : null;
   if (account) {
@@ -53,7 +56,11 @@ export async function renderApp({
   function Wrapper({ children }: { children: ReactNode }): ReactElement {
     // Unmounting stands for the end of the process.
     useEffect(() => () => runtime.auth.store.getState().account?.dispose(), []);
-    return <AppProviders runtime={runtime}>{children}</AppProviders>;
+    return (
+      <Profiler id="app" onRender={onCommit}>
+        <AppProviders runtime={runtime}>{children}</AppProviders>
+      </Profiler>
+    );
   }
   renderRouter('./src/app', { initialUrl: url, wrapper: Wrapper });
   await advanceTime(0);
