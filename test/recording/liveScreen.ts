@@ -1,24 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Equipment } from '@/api/types';
 import type { Account } from '@/features/account/createAccount';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
 
 import type { TestServices } from '../createTestServices';
 import { pairDevice } from '../devices';
-import { advanceTime, renderApp } from '../renderApp';
+import { pressControl } from '../interactions';
+import { renderApp } from '../renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
-export async function chooseOption(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(0);
-}
 
 /** Opens Free mode with `equipment` selected, and paired unless `isPaired` is false. */
 export async function openFreeMode(
@@ -33,7 +22,7 @@ export async function openFreeMode(
       await prepare?.(account, services);
     },
   });
-  await chooseOption(DEVICE_KIND_NAMES[equipment]);
+  await pressControl(DEVICE_KIND_NAMES[equipment], 'radio');
   return app;
 }
 
@@ -41,6 +30,6 @@ export async function startFreeWorkout(
   ...parameters: Parameters<typeof openFreeMode>
 ): ReturnType<typeof renderApp> {
   const app = await openFreeMode(...parameters);
-  await pressButton('Start workout');
+  await pressControl('Start workout');
   return app;
 }

@@ -2,7 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { pairDevice } from '../../../test/devices';
 import { createProfile } from '../../../test/factories';
-import { chooseOption, openFreeMode, pressButton } from '../../../test/recording/liveScreen';
+import { pressControl } from '../../../test/interactions';
+import { openFreeMode } from '../../../test/recording/liveScreen';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 test('the paired equipment is preselected', async () => {
@@ -16,19 +17,19 @@ test('the paired equipment is preselected', async () => {
 
 test('a distance target is in the unit of the profile', async () => {
   await openFreeMode('bike', { profile: createProfile({ distanceUnit: 'mi' }) });
-  await chooseOption('Distance');
-  await pressButton('Increase target');
+  await pressControl('Distance', 'radio');
+  await pressControl('Increase target');
 
-  await pressButton('Start workout');
+  await pressControl('Start workout');
 
   expect(screen.getByText('Target 11 mi')).toBeOnTheScreen();
 });
 
 test('a distance target does not carry over to dumbbells', async () => {
   await openFreeMode('bike');
-  await chooseOption('Distance');
+  await pressControl('Distance', 'radio');
 
-  await chooseOption('Dumbbells');
+  await pressControl('Dumbbells', 'radio');
 
   expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
 });
@@ -36,7 +37,7 @@ test('a distance target does not carry over to dumbbells', async () => {
 test('starting with no paired machine offers to pair one', async () => {
   await openFreeMode('bike', { isPaired: false });
 
-  await pressButton('Start workout');
+  await pressControl('Start workout');
 
   expect(screen.getByText('Connect your bike')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pair bike' })).toBeOnTheScreen();
@@ -46,7 +47,7 @@ test('a workout that waits for its machine starts on connection', async () => {
   const { services } = await openFreeMode('bike', {
     prepare: (_account, { bluetooth }) => bluetooth.equipment.bike.dropLink(),
   });
-  await pressButton('Start workout');
+  await pressControl('Start workout');
   expect(screen.getPathname()).toBe('/connect');
 
   services.bluetooth.equipment.bike.restoreLink();

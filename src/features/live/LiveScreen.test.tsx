@@ -5,12 +5,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { pairDevice } from '../../../test/devices';
-import {
-  chooseOption,
-  openFreeMode,
-  pressButton,
-  startFreeWorkout,
-} from '../../../test/recording/liveScreen';
+import { pressControl } from '../../../test/interactions';
+import { openFreeMode, startFreeWorkout } from '../../../test/recording/liveScreen';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 jest.mock('expo-haptics');
@@ -46,11 +42,11 @@ test('a rower shows pace and stroke rate', async () => {
 test('the clock stands still between Pause and Resume', async () => {
   await startFreeWorkout('bike');
   await advanceTime(5000);
-  await pressButton('Pause');
+  await pressControl('Pause');
   await advanceTime(5000);
   expect(screen.getByLabelText('Paused: 0:05')).toBeOnTheScreen();
 
-  await pressButton('Resume');
+  await pressControl('Resume');
   await advanceTime(2000);
   expect(screen.getByLabelText('Time: 0:07')).toBeOnTheScreen();
 });
@@ -61,8 +57,8 @@ test('the resistance buttons change the level of the machine', async () => {
   const expectedLevel = bike.resistanceLevel + 2;
   await advanceTime(2000);
 
-  await pressButton('Increase resistance');
-  await pressButton('Increase resistance');
+  await pressControl('Increase resistance');
+  await pressControl('Increase resistance');
 
   expect(bike.resistanceLevel).toBe(expectedLevel);
 });
@@ -79,9 +75,9 @@ test('a silent machine is shown as such, without its last numbers', async () => 
 
 test('reaching the target gives one cue and keeps recording', async () => {
   await openFreeMode('bike');
-  await chooseOption('Time');
-  for (let index = 0; index < 3; index += 1) await pressButton('Decrease target');
-  await pressButton('Start workout');
+  await pressControl('Time', 'radio');
+  for (let index = 0; index < 3; index += 1) await pressControl('Decrease target');
+  await pressControl('Start workout');
   await advanceTime(299_000);
   expect(screen.getByText('0:01 to go')).toBeOnTheScreen();
 
@@ -96,8 +92,8 @@ test('ending leads to the Summary', async () => {
   await startFreeWorkout('bike');
   await advanceTime(60_000);
 
-  await pressButton('End');
-  await pressButton('End and save');
+  await pressControl('End');
+  await pressControl('End and save');
 
   expect(getPathname()).toMatch(/^\/workouts\//);
 });
@@ -106,8 +102,8 @@ test('declining to discard a short workout returns to it, paused', async () => {
   await startFreeWorkout('bike');
   await advanceTime(45_000);
 
-  await pressButton('End');
-  await pressButton('Back to workout');
+  await pressControl('End');
+  await pressControl('Back to workout');
 
   expect(screen.getByLabelText('Paused: 0:45')).toBeOnTheScreen();
 });
@@ -115,8 +111,8 @@ test('declining to discard a short workout returns to it, paused', async () => {
 test('discarding returns to Train', async () => {
   await startFreeWorkout('bike');
 
-  await pressButton('End');
-  await pressButton('Discard');
+  await pressControl('End');
+  await pressControl('Discard');
 
   expect(getPathname()).toBe('/train');
 });
@@ -159,12 +155,12 @@ test('a failed save keeps the workout until a retry succeeds', async () => {
   const { services } = await startFreeWorkout('bike');
   await advanceTime(60_000);
   services.storage.isFailingWrites = true;
-  await pressButton('End');
-  await pressButton('End and save');
+  await pressControl('End');
+  await pressControl('End and save');
   expect(screen.getByText('We couldn’t save yet')).toBeOnTheScreen();
 
   services.storage.isFailingWrites = false;
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(getPathname()).toMatch(/^\/workouts\//);
 });
@@ -179,7 +175,7 @@ test('the launch after a kill offers to resume', async () => {
     services: createTestServices({ server: services.server, storage }),
     signIn: false,
   });
-  await pressButton('Resume workout');
+  await pressControl('Resume workout');
   await advanceTime(3000);
 
   expect(screen.getByLabelText('Time: 1:03')).toBeOnTheScreen();
@@ -193,8 +189,8 @@ test('a 401 signs out only after the workout is saved', async () => {
   await advanceTime(60_000);
   expect(screen.getByLabelText('Time: 1:00')).toBeOnTheScreen();
 
-  await pressButton('End');
-  await pressButton('End and save');
+  await pressControl('End');
+  await pressControl('End and save');
 
   expect(getPathname()).toBe('/sign-in');
 });

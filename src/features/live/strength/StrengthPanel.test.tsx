@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProfile, createWorkout } from '../../../../test/factories';
-import { pressButton, startFreeWorkout } from '../../../../test/recording/liveScreen';
+import { pressControl } from '../../../../test/interactions';
+import { startFreeWorkout } from '../../../../test/recording/liveScreen';
 import { advanceTime } from '../../../../test/renderApp';
 
 const startManualWorkout = (options = {}) =>
@@ -9,10 +10,10 @@ const startManualWorkout = (options = {}) =>
 
 test('a logged set is listed and starts the rest timer', async () => {
   await startManualWorkout();
-  await pressButton('Increase reps');
-  await pressButton('Increase load');
+  await pressControl('Increase reps');
+  await pressControl('Increase load');
 
-  await pressButton('Log set');
+  await pressControl('Log set');
   await advanceTime(20_000);
 
   expect(screen.getByText('11 × 9 kg')).toBeOnTheScreen();
@@ -31,18 +32,18 @@ test('the values of the last workout are prefilled', async () => {
 test('the load steps in the unit of the profile', async () => {
   await startManualWorkout({ profile: createProfile({ weightUnit: 'lb' }) });
 
-  await pressButton('Increase load');
+  await pressControl('Increase load');
 
   expect(screen.getByLabelText('Load: 17.5 lb')).toBeOnTheScreen();
 });
 
 test('a set can be edited, with a decimal comma', async () => {
   await startManualWorkout();
-  await pressButton('Log set');
+  await pressControl('Log set');
 
-  await pressButton(/^Edit Goblet squat/);
+  await pressControl(/^Edit Goblet squat/);
   fireEvent.changeText(screen.getByLabelText('Load'), ' 12,5 ');
-  await pressButton('Save set');
+  await pressControl('Save set');
 
   expect(screen.getByText('10 × 12.5 kg')).toBeOnTheScreen();
 });
@@ -50,28 +51,28 @@ test('a set can be edited, with a decimal comma', async () => {
 test('typed reps out of range are refused with the range', async () => {
   await startManualWorkout();
 
-  await pressButton('Type reps and load');
+  await pressControl('Type reps and load');
   fireEvent.changeText(screen.getByLabelText('Reps'), '0');
-  await pressButton('Log this set');
+  await pressControl('Log this set');
 
   expect(screen.getByText('Enter a whole number from 1 to 999.')).toBeOnTheScreen();
 });
 
 test('earlier sets are listed on request', async () => {
   await startManualWorkout();
-  for (let index = 0; index < 4; index += 1) await pressButton('Log set');
+  for (let index = 0; index < 4; index += 1) await pressControl('Log set');
   expect(screen.queryByText('Goblet squat · Set 1')).toBeNull();
 
-  await pressButton('Show all 4 sets');
+  await pressControl('Show all 4 sets');
 
   expect(screen.getByText('Goblet squat · Set 1')).toBeOnTheScreen();
 });
 
 test('Undo removes the latest set', async () => {
   await startManualWorkout();
-  await pressButton('Log set');
+  await pressControl('Log set');
 
-  await pressButton('Undo last set');
+  await pressControl('Undo last set');
 
   expect(screen.getByLabelText('Sets: 0')).toBeOnTheScreen();
 });
@@ -82,7 +83,7 @@ test.each([
 ])('typing the exercise %j selects %j', async (text, expected) => {
   await startManualWorkout();
 
-  await pressButton('Change exercise');
+  await pressControl('Change exercise');
   const field = screen.getByLabelText('Search or add your own');
   fireEvent.changeText(field, text);
   fireEvent(field, 'submitEditing');
