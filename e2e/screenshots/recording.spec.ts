@@ -18,6 +18,7 @@ test('Live, bike', async ({ page, phone }) => {
   await pairDevice(page, 'hrm');
   await openFreeMode(phone, 'bike');
   await page.getByRole('radio', { name: 'Time' }).click();
+  await expect(page.getByText(/is paired$/)).toBeHidden();
   await captureScreen(page, 'free-mode-target');
   for (let index = 0; index < 3; index += 1) await phone.pressButton('Decrease target');
   await phone.pressButton('Start workout');
@@ -52,6 +53,7 @@ for (const equipment of ['rower', 'ski', 'elliptical']) {
     await pairDevice(page, equipment);
     await startFreeWorkout(phone, equipment);
     await phone.fastForward(70);
+    await expect(page.getByText(/is paired$/)).toBeHidden();
     await captureScreen(page, `live-${equipment}`, { small: true });
   });
 }

@@ -5,6 +5,7 @@ import { EquipmentGlyph } from '@/components/EquipmentGlyph';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsCompact } from '@/features/live/useIsCompact';
 import { getTint } from '@/theme/colors';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -18,6 +19,7 @@ interface EquipmentPickerProps {
 export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   return (
     <Row role="radiogroup" aria-label="Equipment" gap="sm" align="stretch" wrap>
       {EQUIPMENT_KINDS.map((kind) => (
@@ -30,10 +32,11 @@ export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): Reac
           onPress={() => onChange(kind)}
           style={[
             styles.tile,
+            isCompact && styles.compactTile,
             kind === value && { borderColor: colors[kind], backgroundColor: getTint(colors[kind]) },
           ]}
         >
-          <EquipmentGlyph kind={kind} size="iconHero" />
+          <EquipmentGlyph kind={kind} size={isCompact ? 'iconLarge' : 'iconHero'} />
           <Text variant="control" align="center">
             {DEVICE_KIND_NAMES[kind]}
           </Text>
@@ -55,4 +58,5 @@ const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
     borderColor: 'transparent',
     backgroundColor: colors.card,
   },
+  compactTile: { gap: 0, paddingVertical: spacing.xxs, borderRadius: radii.sm },
 }));

@@ -62,5 +62,5 @@ const useStyles = createStyleHook(({ spacing }) => ({
   grid: { gap: 0, justifyContent: 'space-around' },
   cell: { flex: 1 },
   regular: { paddingVertical: spacing.md },
-  compact: { paddingVertical: spacing.sm },
+  compact: { paddingVertical: spacing.sm, justifyContent: 'space-evenly' },
 }));

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** The height that Live needs at its regular sizes. */
 const REGULAR_LAYOUT_HEIGHT = 740;
 
-/** Whether Live must use smaller numbers to show every metric without scrolling. */
+/** Whether the window is too short for the regular sizes of Live and Free mode. */
 export function useIsCompact(): boolean {
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
