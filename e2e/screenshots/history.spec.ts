@@ -100,6 +100,14 @@ test('History and Summary', async ({ page, phone }) => {
   await expect(page.getByRole('button', { name: /Power Intervals/ })).toBeVisible();
   await captureScreen(page, 'history', { small: true });
 
+  await phone.pressButton(/Power Intervals/);
+  await phone.pressButton('Not now');
+  await page.getByRole('img', { name: /chart/ }).hover();
+  await page.mouse.down();
+  await captureScreen(page, 'summary-scrubbing');
+  await page.mouse.up();
+  await phone.pressButton('Close');
+
   for (const [name, title] of Object.entries({
     bike: /Power Intervals/,
     rower: /Free row/,

@@ -1,5 +1,5 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/theme/typography';
@@ -62,10 +62,15 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <Text
       role="alert"
-      aria-live="polite"
+
       variant="caption"
       tone="danger"
       style={useStyles().message}

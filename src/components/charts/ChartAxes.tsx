@@ -6,7 +6,7 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { Text } from '../Text';
 
 /** `position` is in points from the left or top of the plot. */
-export type AxisTick = { position: number; label: string };
+type AxisTick = { position: number; label: string };
 
 const X_LABEL_WIDTH = 80;
 const Y_TICK_HEIGHT = 20;

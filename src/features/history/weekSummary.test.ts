@@ -1,5 +1,5 @@
-import { createWorkout } from '../../../test/factories';
 import { summarizeWeek } from './weekSummary';
+import { createWorkout } from '../../../test/factories';
 
 function summarizeStarts(starts, now) {
   return summarizeWeek(

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createWorkout } from '../../../test/factories';
 import { addWorkouts, listPersonalBests } from './progressions';
+import { createWorkout } from '../../../test/factories';
 
 function createDatedWorkout(dayOfMonth, overrides) {
   return createWorkout({ startedAt: new Date(2026, 0, dayOfMonth).toISOString(), ...overrides });

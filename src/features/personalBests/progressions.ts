@@ -1,7 +1,7 @@
 import type { WorkoutSession } from '@/api/types';
 
 /** A workout's result in one category. Values are in metres, seconds, watts or kilograms. */
-export interface CategoryResult {
+interface CategoryResult {
   categoryId: string;
   kind: 'distance' | 'duration' | 'power' | 'load';
   /** Set for `load` results. */

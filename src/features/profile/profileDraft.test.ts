@@ -1,5 +1,5 @@
-import { createProfile } from '../../../test/factories';
 import { convertHeightDraft, createProfileDraft, parseProfileDraft } from './profileDraft';
+import { createProfile } from '../../../test/factories';
 
 function parseChanges(changes) {
   return parseProfileDraft({ ...createProfileDraft(createProfile()), ...changes }, 2027);

@@ -22,7 +22,7 @@ interface SeriesDefinition {
   minYSpan?: number;
 }
 
-export type ChartSeries = Omit<SeriesDefinition, 'getValue'> & { points: ChartPoint[] };
+type ChartSeries = Omit<SeriesDefinition, 'getValue'> & { points: ChartPoint[] };
 
 function createFormatter(unit: string, decimalCount = 0): (y: number) => string {
   return (y) => joinQuantity(formatNumber(y, unit, decimalCount));

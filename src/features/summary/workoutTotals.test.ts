@@ -1,5 +1,5 @@
-import { createProfile, createWorkout } from '../../../test/factories';
 import { buildShareText } from './workoutTotals';
+import { createProfile, createWorkout } from '../../../test/factories';
 
 test('the shared text lists the totals that have a value', () => {
   const workout = createWorkout({ kcal: null, kcalSource: null, avgHr: null, maxHr: null });

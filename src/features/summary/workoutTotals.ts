@@ -16,7 +16,7 @@ import {
 
 export type UnitPreferences = Pick<Profile, 'distanceUnit' | 'weightUnit'>;
 
-export interface Total {
+interface Total {
   label: string;
   value: Quantity;
   tone?: ColorName;
