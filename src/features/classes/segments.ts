@@ -66,3 +66,15 @@ export function buildSegmentProfile(workoutClass: WorkoutClass): ProfileSegment[
           ((1 - MIN_INTENSITY) * (estimateEffort(segment) - minEffort)) / effortRange,
   }));
 }
+
+/**
+ * Returns the exercise segment to which a logged set belongs: the latest one that has started,
+ * because a set is logged in the rest after it, or the first one during the warm-up.
+ */
+export function findExerciseSegment(
+  { segments }: WorkoutClass,
+  elapsedSec: number,
+): WorkoutSegment | undefined {
+  const exerciseSegments = segments.filter(({ exercise }) => exercise);
+  return exerciseSegments.filter(({ startSec }) => startSec <= elapsedSec).at(-1) ?? exerciseSegments[0];
+}

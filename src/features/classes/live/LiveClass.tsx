@@ -1,0 +1,68 @@
+import { useEffect, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { LiveBanners } from '@/features/live/LiveBanners';
+import { LiveClock } from '@/features/live/LiveClock';
+import { MachineMetrics } from '@/features/live/MachineMetrics';
+import { StrengthTotals } from '@/features/live/strength/StrengthTotals';
+import { useIsCompact } from '@/features/live/useIsCompact';
+import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
+import { useServices } from '@/services/ServicesContext';
+
+import { ClassVideoFrame } from '../ClassVideoFrame';
+import { CadenceTarget } from './CadenceTarget';
+import { ClassProgress } from './ClassProgress';
+import { ClassResistance } from './ClassResistance';
+import { ClassStrengthPanel } from './ClassStrengthPanel';
+import { LandscapeLayout, type ClassLayoutProps } from './LandscapeLayout';
+import { SegmentStatus } from './SegmentStatus';
+import { useLiveVideo } from './useLiveVideo';
+
+const PROFILE_HEIGHTS = { regular: 44, compact: 28 };
+
+/** Live during a class. The player lives here, so that a rotation does not reload the video. */
+export function LiveClass(props: Omit<ClassLayoutProps, 'player'>): ReactElement {
+  const { orientation } = useServices();
+  const { width, height } = useWindowDimensions();
+  const player = useLiveVideo(props.workoutClass.videoUrl);
+
+  useEffect(() => orientation.allowRotation(), [orientation]);
+
+  const Layout = width > height ? LandscapeLayout : PortraitLayout;
+  return <Layout {...props} player={player} />;
+}
+
+function PortraitLayout({ workoutClass, player, header, controls }: ClassLayoutProps): ReactElement {
+  const isStrength = useLiveWorkout(({ setup }) => setup.equipment === 'dumbbell');
+  const isDense = useIsCompact() || player !== null;
+  const profileHeight = PROFILE_HEIGHTS[isDense || isStrength ? 'compact' : 'regular'];
+  return (
+    <Screen footer={controls}>
+      {header}
+      <LiveBanners />
+      {player && (
+        <ClassVideoFrame player={player} hasControls={false} style={{ aspectRatio: 16 / 9 }} />
+      )}
+      <LiveClock
+        size={isDense ? 'small' : 'compact'}
+        accessory={isStrength ? <StrengthTotals /> : <SegmentStatus layout="block" />}
+      />
+      <ClassProgress workoutClass={workoutClass} height={profileHeight} />
+      {isStrength ? (
+        <>
+          <SegmentStatus layout="line" />
+          <ClassStrengthPanel workoutClass={workoutClass} />
+        </>
+      ) : (
+        <>
+          <MachineMetrics
+            density={isDense ? 'dense' : 'medium'}
+            cadenceDetail={<CadenceTarget />}
+          />
+          <ClassResistance />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { VideoPlayer } from 'expo-video';
+
+const MAX_DRIFT_SEC = 2;
+/** Lets the video play on a slow connection, where each seek would cause the next drift. */
+const MIN_SEEK_INTERVAL_SEC = 15;
+
+/** Makes a video follow the workout clock. The clock never waits for the video. */
+export class VideoSynchronizer {
+  private lastSeekSec = -Infinity;
+
+  constructor(private readonly player: VideoPlayer) {}
+
+  /** Returns false once the workout has passed the end of the video. */
+  synchronize(elapsedSec: number, isRunning: boolean): boolean {
+    const { player } = this;
+    const hasEnded = player.duration > 0 && elapsedSec >= player.duration;
+    if (hasEnded || !isRunning) {
+      if (player.playing) player.pause();
+      return !hasEnded;
+    }
+    if (player.status !== 'readyToPlay') return true;
+    const hasDrifted = Math.abs(player.currentTime - elapsedSec) > MAX_DRIFT_SEC;
+    if (hasDrifted && elapsedSec - this.lastSeekSec >= MIN_SEEK_INTERVAL_SEC) {
+      this.lastSeekSec = elapsedSec;
+      player.currentTime = elapsedSec;
+    }
+    if (!player.playing) player.play();
+    return true;
+  }
+}
