@@ -14,6 +14,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
+    // Class cues also sound while the screen is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -46,6 +48,11 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-apple-authentication',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
       'expo-splash-screen',
       {

@@ -1,3 +1,4 @@
+import { createCuePlayer } from '@/native/cuePlayer';
 import { systemAppState } from '@/services/appState';
 import type { Services } from '@/services/services';
 import { systemSocketConnector } from '@/services/sockets';
@@ -7,6 +8,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
+import { FakeOrientation } from '../test/FakeOrientation';
 import { FakeSecureStorage } from '../test/FakeSecureStorage';
 import { FakeSnackbar } from '../test/FakeSnackbar';
 import type { FakeHealthStore } from '../test/health/FakeHealthStore';
@@ -59,10 +61,12 @@ export async function createDevServices(): Promise<DevServices> {
     authenticator: new FakeAuthenticator(),
     bluetooth: new SimulatedCentral(clock),
     clock,
+    cuePlayer: createCuePlayer(),
     generateId: randomUUID,
     healthStore: await createDevHealthStore(AsyncStorage),
     httpAdapter: network.httpAdapter,
     network,
+    orientation: new FakeOrientation(),
     push: new FakePushGateway(),
     reminders: new FakeReminderScheduler(),
     secureStorage: new FakeSecureStorage(AsyncStorage),

@@ -6,6 +6,8 @@ import type { Services } from '@/services/services';
 import { InMemoryApi } from './api/InMemoryApi';
 import { FakeAppState } from './FakeAppState';
 import { FakeAuthenticator } from './FakeAuthenticator';
+import { FakeCuePlayer } from './FakeCuePlayer';
+import { FakeOrientation } from './FakeOrientation';
 import { FakeReminderScheduler } from './FakeReminderScheduler';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import { FakeShareSheet } from './FakeShareSheet';
@@ -23,8 +25,10 @@ export interface TestServices extends Services {
   appState: FakeAppState;
   authenticator: FakeAuthenticator;
   bluetooth: SimulatedCentral;
+  cuePlayer: FakeCuePlayer;
   healthStore: FakeHealthStore;
   network: SimulatedNetwork;
+  orientation: FakeOrientation;
   push: FakePushGateway;
   reminders: FakeReminderScheduler;
   share: FakeShareSheet;
@@ -46,10 +50,12 @@ export function createTestServices({
     authenticator: new FakeAuthenticator(),
     bluetooth: new SimulatedCentral(systemClock),
     clock: systemClock,
+    cuePlayer: new FakeCuePlayer(),
     generateId: randomUUID,
     healthStore: new FakeHealthStore(),
     httpAdapter: network.httpAdapter,
     network,
+    orientation: new FakeOrientation(),
     push: new FakePushGateway(),
     reminders: new FakeReminderScheduler(),
     secureStorage: new FakeSecureStorage(storage),

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Switch } from 'react-native';
-
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { ListRow } from './ListRow';
+import { ThemedSwitch } from './ThemedSwitch';
 
 type SwitchRowProps = {
   title: string;
@@ -22,23 +20,13 @@ export function SwitchRow({
   onChange,
   disabled,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
-  // react-native-web reads the colour of a switched-on thumb from a second prop.
-  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       leading={leading}
       trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          {...thumbColors}
-          trackColor={{ false: colors.textSecondary, true: colors.accentFill }}
-        />
+        <ThemedSwitch label={title} value={value} onChange={onChange} disabled={disabled} />
       }
     />
   );

@@ -11,7 +11,12 @@ type ThemedSwitchProps = {
   disabled?: boolean;
 };
 
-export function ThemedSwitch({ label, value, onChange, disabled }: ThemedSwitchProps): ReactElement {
+export function ThemedSwitch({
+  label,
+  value,
+  onChange,
+  disabled,
+}: ThemedSwitchProps): ReactElement {
   const { colors } = useTheme();
   // react-native-web reads the colour of a switched-on thumb from a second prop.
   const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };

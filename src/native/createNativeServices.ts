@@ -11,8 +11,10 @@ import { createRootStorage } from '@/storage/JsonStorage';
 
 import { createBackgroundExecution } from './backgroundExecution';
 import { BlePlxCentral } from './bluetooth/BlePlxCentral';
+import { createCuePlayer } from './cuePlayer';
 import { createHealthStore } from './health/createHealthStore';
 import { nativeNetworkMonitor } from './network';
+import { nativeOrientation } from './orientation';
 import { createAuthenticator } from './platformSignIn/createAuthenticator';
 import { nativePushGateway } from './pushGateway';
 import { nativeReminderScheduler } from './reminders';
@@ -36,10 +38,12 @@ export function createNativeServices(): Services {
     backgroundExecution: createBackgroundExecution(),
     bluetooth: new BlePlxCentral(createRootStorage(AsyncStorage), systemAppState),
     clock: systemClock,
+    cuePlayer: createCuePlayer(),
     generateId: randomUUID,
     healthStore: createHealthStore(),
     httpAdapter: getAdapter('xhr'),
     network: nativeNetworkMonitor,
+    orientation: nativeOrientation,
     push: nativePushGateway,
     reminders: nativeReminderScheduler,
     secureStorage: nativeSecureStorage,

@@ -4,9 +4,11 @@ import type { AppStateMonitor } from './appState';
 import type { BackgroundExecution } from './backgroundExecution';
 import type { BluetoothCentral } from './bluetoothCentral';
 import type { Clock } from './clock';
+import type { CuePlayer } from './cuePlayer';
 import type { HealthStore } from './healthStore';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkMonitor } from './network';
+import type { ScreenOrientation } from './orientation';
 import type { PlatformAuthenticator } from './platformSignIn';
 import type { PushGateway } from './pushGateway';
 import type { ReminderScheduler } from './reminders';
@@ -24,11 +26,13 @@ export interface Services {
   backgroundExecution: BackgroundExecution;
   bluetooth: BluetoothCentral;
   clock: Clock;
+  cuePlayer: CuePlayer;
   /** Returns a random UUID. */
   generateId: () => string;
   healthStore: HealthStore;
   httpAdapter: AxiosAdapter;
   network: NetworkMonitor;
+  orientation: ScreenOrientation;
   push: PushGateway;
   reminders: ReminderScheduler;
   secureStorage: SecureStorage;

@@ -4,6 +4,8 @@ import type { ApiClient } from '@/api/ApiClient';
 import { QueryCache } from '@/api/queryCache';
 import type { User } from '@/api/types';
 import { Catalogue } from '@/features/classes/Catalogue';
+import { AutoResistance } from '@/features/classes/live/AutoResistance';
+import { ClassGuide } from '@/features/classes/live/ClassGuide';
 import { DeviceManager } from '@/features/devices/DeviceManager';
 import { HealthSyncService } from '@/features/health/HealthSyncService';
 import { NotificationManager } from '@/features/notifications/NotificationManager';
@@ -39,6 +41,7 @@ export interface Account extends AccountLifecycle {
   enrollments: EnrollmentRepository;
   recommendation: DailyRecommendation;
   recording: RecordingManager;
+  autoResistance: AutoResistance;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
 }
@@ -85,6 +88,7 @@ export async function createAccount(
     workouts,
   });
   const notifications = new NotificationManager(services, storage, api);
+  const autoResistance = new AutoResistance(storage, recording);
 
   // Modules load in this order, so each can rely on those before it.
   const lifecycle = await startModules(services, uploadQueue, [
@@ -98,6 +102,8 @@ export async function createAccount(
     calendar,
     enrollments,
     recommendation,
+    autoResistance,
+    new ClassGuide(recording, services.cuePlayer),
     // Last, because loading can save a recovered workout, which its observers must see.
     recording,
   ]);
@@ -121,6 +127,7 @@ export async function createAccount(
     enrollments,
     recommendation,
     recording,
+    autoResistance,
     waitUntilIdle: () => recording.waitUntilIdle(),
   };
 }

@@ -11,7 +11,11 @@ interface ClassVideoFrameProps {
   style: StyleProp<ViewStyle>;
 }
 
-export function ClassVideoFrame({ player, hasControls, style }: ClassVideoFrameProps): ReactElement {
+export function ClassVideoFrame({
+  player,
+  hasControls,
+  style,
+}: ClassVideoFrameProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-label="Class video" style={[styles.frame, style]}>

@@ -76,5 +76,7 @@ export function findExerciseSegment(
   elapsedSec: number,
 ): WorkoutSegment | undefined {
   const exerciseSegments = segments.filter(({ exercise }) => exercise);
-  return exerciseSegments.filter(({ startSec }) => startSec <= elapsedSec).at(-1) ?? exerciseSegments[0];
+  return (
+    exerciseSegments.filter(({ startSec }) => startSec <= elapsedSec).at(-1) ?? exerciseSegments[0]
+  );
 }

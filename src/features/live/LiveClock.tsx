@@ -8,21 +8,21 @@ import { formatClock } from '@/units/quantities';
 import { useIsCompact } from './useIsCompact';
 
 interface LiveClockProps {
-  size?: 'regular' | 'compact';
+  /** A short window reduces `huge` and `hero` to `large`. */
+  size?: 'small' | 'large' | 'huge' | 'hero';
   /** Shown to the right of the time. */
   accessory?: ReactNode;
 }
 
-export function LiveClock({ size = 'regular', accessory }: LiveClockProps): ReactElement {
+export function LiveClock({ size = 'hero', accessory }: LiveClockProps): ReactElement {
   const durationSec = useLiveWorkout(({ totals }) => totals.durationSec);
   const isPaused = useLiveWorkout(({ pauseReason }) => pauseReason !== null);
-  const regularSize = size === 'compact' ? 'huge' : 'hero';
   return (
     <Row align="flex-end" justify="space-between">
       <Metric
         label={isPaused ? 'Paused' : 'Time'}
         value={formatClock(durationSec)}
-        size={useIsCompact() ? 'large' : regularSize}
+        size={useIsCompact() && size !== 'small' ? 'large' : size}
         tone={isPaused ? 'textSecondary' : 'text'}
         style={{ flexShrink: 1 }}
       />

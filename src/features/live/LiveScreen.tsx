@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/features/account/AccountContext';
+import { LiveClass } from '@/features/classes/live/LiveClass';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 
 import { LiveBanners } from './LiveBanners';
@@ -31,7 +32,7 @@ export function LiveScreen(): ReactElement {
 
 function RunningWorkout(): ReactElement {
   const { recording } = useAccount();
-  const { equipment, target } = useLiveWorkout(({ setup }) => setup);
+  const { workoutClass } = useLiveWorkout(({ setup }) => setup);
   const [isEndRequested, setIsEndRequested] = useState(false);
 
   function requestEnd(): void {
@@ -42,35 +43,52 @@ function RunningWorkout(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   usePreventRemove(true, requestEnd);
 
+  const slots = { header: <LiveHeader />, controls: <LiveControls onEnd={requestEnd} /> };
   return (
     <>
-      <Screen
-        footer={
-          <>
-            {equipment !== 'dumbbell' && <ResistanceControl />}
-            <LiveControls onEnd={requestEnd} />
-          </>
-        }
-      >
-        <LiveHeader />
-        <LiveBanners />
-        {equipment === 'dumbbell' ? (
-          <>
-            <LiveClock size="compact" accessory={<StrengthTotals />} />
-            {target && <TargetProgress target={target} />}
-            {target && <TargetStatus target={target} layout="line" />}
-            <StrengthPanel />
-          </>
-        ) : (
-          <>
-            <LiveClock accessory={target && <TargetStatus target={target} />} />
-            {target && <TargetProgress target={target} />}
-            <MachineMetrics />
-          </>
-        )}
-      </Screen>
+      {workoutClass ? (
+        <LiveClass workoutClass={workoutClass} {...slots} />
+      ) : (
+        <FreeWorkout {...slots} />
+      )}
       <LiveSheet isEndRequested={isEndRequested} onEndRequestedChange={setIsEndRequested} />
     </>
+  );
+}
+
+interface FreeWorkoutProps {
+  header: ReactElement;
+  controls: ReactElement;
+}
+
+function FreeWorkout({ header, controls }: FreeWorkoutProps): ReactElement {
+  const { equipment, target } = useLiveWorkout(({ setup }) => setup);
+  return (
+    <Screen
+      footer={
+        <>
+          {equipment !== 'dumbbell' && <ResistanceControl />}
+          {controls}
+        </>
+      }
+    >
+      {header}
+      <LiveBanners />
+      {equipment === 'dumbbell' ? (
+        <>
+          <LiveClock size="huge" accessory={<StrengthTotals />} />
+          {target && <TargetProgress target={target} />}
+          {target && <TargetStatus target={target} layout="line" />}
+          <StrengthPanel />
+        </>
+      ) : (
+        <>
+          <LiveClock accessory={target && <TargetStatus target={target} />} />
+          {target && <TargetProgress target={target} />}
+          <MachineMetrics />
+        </>
+      )}
+    </Screen>
   );
 }
 

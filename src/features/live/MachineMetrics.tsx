@@ -11,20 +11,40 @@ import { EQUIPMENT_TERMS } from '@/units/equipment';
 import { LiveMetric } from './LiveMetric';
 import { useIsCompact } from './useIsCompact';
 
-/** Two large tiles and four smaller metrics. `cadenceDetail` replaces the cadence trend. */
-export function MachineMetrics({ cadenceDetail }: { cadenceDetail?: ReactNode }): ReactElement {
+const COMPACT_TREND_HEIGHT = 32;
+
+interface MachineMetricsProps {
+  /** `medium` and `dense` leave room for a class; `dense` puts the smaller metrics in one row. */
+  density?: 'regular' | 'medium' | 'dense';
+  /** Replaces the cadence trend. */
+  cadenceDetail?: ReactNode;
+}
+
+/** Two large tiles and four smaller metrics. */
+export function MachineMetrics({
+  density = 'regular',
+  cadenceDetail,
+}: MachineMetricsProps): ReactElement {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact() || density === 'dense';
   const { usesPace } = EQUIPMENT_TERMS[useLiveWorkout(({ setup }) => setup.equipment)];
   const padding = isCompact ? styles.compact : styles.regular;
   const tileSize = isCompact ? 'large' : 'huge';
-  const cellProps = { size: isCompact ? 'small' : 'large', style: styles.cell } as const;
+  const regularCellSize = density === 'regular' ? 'large' : 'medium';
+  const cellSize = isCompact ? 'small' : regularCellSize;
+  const cellNames = ['heartRate', 'kcal', 'distance', usesPace ? 'power' : 'speed'] as const;
   return (
     <>
       <Row align="stretch" style={styles.growing}>
         <Card style={[styles.tile, padding]}>
           <LiveMetric name={usesPace ? 'pace' : 'power'} size={tileSize} />
-          {!isCompact && <Trend field={usesPace ? 'speed' : 'power'} tone="power" />}
+          {(!isCompact || cadenceDetail) && (
+            <Trend
+              field={usesPace ? 'speed' : 'power'}
+              tone="power"
+              height={isCompact ? COMPACT_TREND_HEIGHT : undefined}
+            />
+          )}
         </Card>
         <Card style={[styles.tile, padding]}>
           <LiveMetric name="cadence" size={tileSize} />
@@ -32,14 +52,20 @@ export function MachineMetrics({ cadenceDetail }: { cadenceDetail?: ReactNode })
         </Card>
       </Row>
       <Card style={[styles.growing, styles.grid, padding]}>
-        <Row>
-          <LiveMetric name="heartRate" {...cellProps} />
-          <LiveMetric name="kcal" {...cellProps} />
-        </Row>
-        <Row>
-          <LiveMetric name="distance" {...cellProps} />
-          <LiveMetric name={usesPace ? 'power' : 'speed'} {...cellProps} />
-        </Row>
+        {(density === 'dense' ? [cellNames] : [cellNames.slice(0, 2), cellNames.slice(2)]).map(
+          (names) => (
+            <Row key={names[0]} gap={density === 'dense' ? 'xs' : 'md'} justify="space-between">
+              {names.map((name) => (
+                <LiveMetric
+                  key={name}
+                  name={name}
+                  size={cellSize}
+                  style={density === 'dense' ? styles.denseCell : styles.cell}
+                />
+              ))}
+            </Row>
+          ),
+        )}
       </Card>
     </>
   );
@@ -48,12 +74,13 @@ export function MachineMetrics({ cadenceDetail }: { cadenceDetail?: ReactNode })
 interface TrendProps {
   field: 'power' | 'speed' | 'cadence';
   tone: ColorName;
+  height?: number;
 }
 
-function Trend({ field, tone }: TrendProps): ReactElement {
+function Trend({ field, tone, height }: TrendProps): ReactElement {
   const samples = useLiveWorkout(({ recentSamples }) => recentSamples);
   const points = samples.flatMap(({ t, [field]: y }) => (y === undefined ? [] : { x: t, y }));
-  return <Sparkline points={points} tone={tone} maxGapX={1} hasEndDot />;
+  return <Sparkline points={points} tone={tone} height={height} maxGapX={1} hasEndDot />;
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
@@ -61,6 +88,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
   tile: { flex: 1, gap: 0, justifyContent: 'space-between' },
   grid: { gap: 0, justifyContent: 'space-around' },
   cell: { flex: 1 },
+  denseCell: { flexShrink: 1 },
   regular: { paddingVertical: spacing.md },
   compact: { paddingVertical: spacing.sm, justifyContent: 'space-evenly' },
 }));

@@ -99,7 +99,7 @@ function SideMetrics({ hasClock }: { hasClock: boolean }): ReactElement {
         <LiveMetric name="distance" size={size} style={styles.fill} />
         {hasClock ? (
           <Column flex={1}>
-            <LiveClock size="inline" />
+            <LiveClock size="small" />
           </Column>
         ) : (
           <LiveMetric name="kcal" size={size} style={styles.fill} />

@@ -33,19 +33,31 @@ export function LiveClass(props: Omit<ClassLayoutProps, 'player'>): ReactElement
   return <Layout {...props} player={player} />;
 }
 
-function PortraitLayout({ workoutClass, player, header, controls }: ClassLayoutProps): ReactElement {
+function PortraitLayout({
+  workoutClass,
+  player,
+  header,
+  controls,
+}: ClassLayoutProps): ReactElement {
   const isStrength = useLiveWorkout(({ setup }) => setup.equipment === 'dumbbell');
   const isDense = useIsCompact() || player !== null;
   const profileHeight = PROFILE_HEIGHTS[isDense || isStrength ? 'compact' : 'regular'];
   return (
-    <Screen footer={controls}>
+    <Screen
+      footer={
+        <>
+          {!isStrength && <ClassResistance />}
+          {controls}
+        </>
+      }
+    >
       {header}
       <LiveBanners />
       {player && (
         <ClassVideoFrame player={player} hasControls={false} style={{ aspectRatio: 16 / 9 }} />
       )}
       <LiveClock
-        size={isDense ? 'small' : 'compact'}
+        size={isDense ? 'large' : 'huge'}
         accessory={isStrength ? <StrengthTotals /> : <SegmentStatus layout="block" />}
       />
       <ClassProgress workoutClass={workoutClass} height={profileHeight} />
@@ -60,7 +72,6 @@ function PortraitLayout({ workoutClass, player, header, controls }: ClassLayoutP
             density={isDense ? 'dense' : 'medium'}
             cadenceDetail={<CadenceTarget />}
           />
-          <ClassResistance />
         </>
       )}
     </Screen>

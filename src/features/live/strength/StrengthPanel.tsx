@@ -29,7 +29,7 @@ export function StrengthPanel({ targetReps }: { targetReps?: number | null }): R
   const lastTimeSets = latestSets.get(exercise);
   const lastTime = lastTimeSets?.[exerciseSets.length] ?? lastTimeSets?.at(-1);
   const { reps, loadKg } = exerciseSets.at(-1) ?? lastTime ?? getDefaultSetValues(unit);
-  const setLabel = `Set ${exerciseSets.length + 1}`;
+  const setLabel = `Set ${exerciseSets.length + 1}${targetReps ? ` · Target ${targetReps}` : ''}`;
   const recentExercises = [...sets.map((set) => set.exercise).reverse(), ...latestSets.keys()];
 
   return (
