@@ -1,6 +1,6 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { ClassItem, Manual, Plan } from '@/api/types';
 
@@ -120,6 +120,16 @@ test('an editor publishes a class with a video, a plan and a manual, and members
 
   const manual = await getAsMember<Manual>(page, `/manuals/${encodeURIComponent(model)}`);
   expect(manual.bodyMarkdown).toBe('Care\n\nWipe the <b>rail</b>.');
+
+  // Other tests share this database, and expect members to see the starter catalogue only.
+  for (const [path, title] of [
+    ['/plans', planTitle],
+    ['/classes', classTitle],
+  ]) {
+    await openAdmin(page, path);
+    await pressButton(page, `Unpublish ${title}`);
+    await expect(page.getByText('Members no longer see it')).toBeVisible();
+  }
 });
 
 test('a member gets no admin page', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { DESKTOP, getRow, openAdmin, pressButton, requestCode, signInAsEditor } from '../admin';
-import { createEmail } from '../Phone';
 import { captureScreen } from './captureScreen';
+
+const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 test.use({ ...DESKTOP, deviceScaleFactor: 1 });
 
@@ -11,7 +12,9 @@ async function capturePage(page: Page, name: string) {
   await page.waitForLoadState();
   const height = await page.evaluate(() => document.documentElement.scrollHeight);
   await page.setViewportSize({ ...DESKTOP.viewport, height });
-  await captureScreen(page, `admin-${name}`, { small: true });
+  await captureScreen(page, `admin-${name}`);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await page.screenshot({ path: `screenshots/admin-${name}-small.png`, fullPage: true });
   await page.setViewportSize(DESKTOP.viewport);
 }
 
@@ -24,7 +27,7 @@ async function openRecord(page: Page, screenName: string, title: string) {
 test('Admin, sign-in', async ({ page }) => {
   await openAdmin(page);
   await capturePage(page, 'sign-in');
-  await requestCode(page, createEmail());
+  await requestCode(page, 'coach@homestretch.test');
   await capturePage(page, 'sign-in-code');
 });
 

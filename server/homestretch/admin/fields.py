@@ -100,7 +100,7 @@ def create_integer_field(label: str, minimum: int, maximum: int, suffix: str = "
     def parse_integer(text: str) -> int:
         digits = text.removesuffix(suffix).strip()
         if not re.fullmatch(r"\d{1,9}", digits) or not minimum <= int(digits) <= maximum:
-            raise ValueError(f"Enter a whole number from {minimum} to {maximum}.")
+            raise ValueError(f"{label} is a whole number from {minimum} to {maximum}.")
         return int(digits)
 
     return ParsedField(label, parse_integer, render_kw={"inputmode": "numeric"})

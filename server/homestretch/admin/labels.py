@@ -10,7 +10,7 @@ from homestretch.workouts.schemas import Equipment
 EQUIPMENT = {
     Equipment.BIKE: "Bike",
     Equipment.ROWER: "Rower",
-    Equipment.SKI: "Ski",
+    Equipment.SKI: "Ski trainer",
     Equipment.ELLIPTICAL: "Elliptical",
     Equipment.DUMBBELL: "Dumbbells",
 }

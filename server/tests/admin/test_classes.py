@@ -161,7 +161,7 @@ def test_the_preview_draws_only_the_segments_that_fit(form):
 @pytest.mark.parametrize(
     ("equipment", "low_targets", "high_targets"),
     [
-        ("bike", {"target_resistance": 20, "target_cadence": 99}, {"target_resistance": 60}),
+        ("bike", {"target_resistance": 20}, {"target_resistance": 60}),
         ("rower", {"target_cadence": 18}, {"target_cadence": 30}),
         ("dumbbell", {}, {"exercise": "Thruster"}),
     ],

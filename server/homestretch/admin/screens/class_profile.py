@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 from homestretch.classes.schemas import ClassSegment
 
-EXERCISE_INTENSITY = 0.8
+MIN_INTENSITY = 0.1
+UNIFORM_INTENSITY = 0.5
 
 
 @dataclass(frozen=True)
@@ -17,18 +18,27 @@ class ProfileBar:
     intensity: float
 
 
+def estimate_effort(segment: ClassSegment) -> int:
+    """Comparable only within one class. Matches src/features/classes/segments.ts in the app."""
+    if segment.exercise:
+        return 20 + (segment.target_reps or 10)
+    if not segment.target_cadence and not segment.target_resistance:
+        return 0
+    resistance = 1 if segment.target_resistance is None else segment.target_resistance
+    return (segment.target_cadence or 1) * resistance
+
+
 def compute_intensities(segments: list[ClassSegment]) -> list[float]:
-    max_resistance = max(segment.target_resistance or 1 for segment in segments)
-    max_cadence = max(segment.target_cadence or 1 for segment in segments)
-
-    def compute_intensity(segment: ClassSegment) -> float:
-        if segment.exercise:
-            return EXERCISE_INTENSITY
-        if segment.target_resistance is not None:
-            return segment.target_resistance / max_resistance
-        return (segment.target_cadence or 0) / max_cadence
-
-    return [compute_intensity(segment) for segment in segments]
+    """Scale from the easiest to the hardest segment."""
+    efforts = [estimate_effort(segment) for segment in segments]
+    min_effort = min(efforts)
+    effort_range = max(efforts) - min_effort
+    if effort_range == 0:
+        return [UNIFORM_INTENSITY] * len(segments)
+    return [
+        MIN_INTENSITY + (1 - MIN_INTENSITY) * (effort - min_effort) / effort_range
+        for effort in efforts
+    ]
 
 
 def compute_profile(segments: list[ClassSegment], duration_sec: int) -> list[ProfileBar]:

@@ -10,14 +10,33 @@ from homestretch.admin.screens.base import ContentScreen
 from homestretch.manuals.models import ManualRow
 from homestretch.manuals.service import find_manual, normalize_model
 
-# The app applies the same rule: one short line without final punctuation, with text after it.
-HEADING_PATTERN = re.compile(r"[^\n]{0,59}[^\n.!?:;,]")
+MAX_HEADING_LENGTH = 60
+FINAL_PUNCTUATION_PATTERN = re.compile(r"[.,:;!?…][\"'\u201d\u2019)]*$")
 
 
-@dataclass(frozen=True)
-class TextBlock:
-    text: str
-    is_heading: bool
+@dataclass
+class ManualSection:
+    heading: str | None
+    paragraphs: list[str]
+
+
+def is_heading(block: str) -> bool:
+    is_short_line = len(block) <= MAX_HEADING_LENGTH and "\n" not in block
+    return is_short_line and not FINAL_PUNCTUATION_PATTERN.search(block)
+
+
+def split_sections(text: str) -> list[ManualSection]:
+    """Matches src/features/manuals/parseManual.ts in the app. The last block is never a heading."""
+    blocks = [block.strip() for block in re.split(r"\n{2,}", text) if block]
+    sections: list[ManualSection] = []
+    for number, block in enumerate(blocks, 1):
+        if is_heading(block) and number < len(blocks):
+            sections.append(ManualSection(block, []))
+        elif sections:
+            sections[-1].paragraphs.append(block)
+        else:
+            sections.append(ManualSection(None, [block]))
+    return sections
 
 
 class ManualForm(Form):
@@ -25,12 +44,9 @@ class ManualForm(Form):
     title = create_text_field("Title", 100, "Give the manual a title.")
     body = create_text_field("Text", 50_000, "Write the manual's text.", is_multiline=True)
 
-    def split_body(self) -> list[TextBlock]:
-        texts = [text.strip() for text in re.split(r"\n{2,}", self.body.data or "") if text]
-        return [
-            TextBlock(text, number < len(texts) and HEADING_PATTERN.fullmatch(text) is not None)
-            for number, text in enumerate(texts, 1)
-        ]
+    @property
+    def sections(self) -> list[ManualSection]:
+        return split_sections(self.body.data or "")
 
 
 class ManualScreen(ContentScreen[ManualRow, ManualForm]):

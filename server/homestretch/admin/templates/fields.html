@@ -27,6 +27,18 @@
 </div>
 {% endmacro %}
 
+{# A field in a row of narrow columns, whose errors `row_errors` shows under the whole row. #}
+{% macro cell(field, class="") %}
+<div class="field {{ class }}">
+  {{ field.label }}
+  {{ control(field, **kwargs) }}
+</div>
+{% endmacro %}
+
+{% macro row_errors(row_form) %}
+{% for field in row_form %}{{ error(field) }}{% endfor %}
+{% endmacro %}
+
 {% macro chips(field, input_type) %}
 <fieldset class="field">
   <legend>{{ field.label.text }}</legend>

@@ -50,10 +50,7 @@
   </div>
   <div class="editor-columns">
     <div class="stack">{% block fields %}{% endblock %}</div>
-    <aside aria-label="Preview">
-      <h2 class="label">Preview</h2>
-      <div data-preview>{% include screen.name ~ "/preview.html" %}</div>
-    </aside>
+    <aside aria-label="Preview" data-preview>{% include screen.name ~ "/preview.html" %}</aside>
   </div>
   {% block full_width_fields %}{% endblock %}
 </form>

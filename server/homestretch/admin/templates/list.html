@@ -41,7 +41,7 @@
       <input type="hidden" name="revision" value="{{ row.revision }}">
       {{ ui.status(row.published) }}
       {% set action = "Unpublish" if row.published else "Publish" %}
-      <button class="button small {{ 'quiet' if row.published else 'primary' }}" name="published" value="{{ not row.published }}" aria-label="{{ action }} {{ row.title }}">{{ action }}</button>
+      <button class="button small quiet" name="published" value="{{ not row.published }}" aria-label="{{ action }} {{ row.title }}">{{ action }}</button>
     </form>
   </li>
   {% endfor %}

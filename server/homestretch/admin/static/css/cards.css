@@ -29,7 +29,11 @@
       var(--card) 65%
     );
   }
-  & :is(h2, h3) {
+  & > .label {
+    margin-bottom: 2px;
+    color: var(--tone);
+  }
+  & h2 {
     padding-right: 36px;
   }
   & > .icon {
@@ -62,7 +66,7 @@
     display: flex;
     align-items: center;
     justify-content: space-between;
-    margin: auto -8px -12px 0;
+    margin: auto -14px -12px 0;
     padding-top: 8px;
   }
   & .description {
@@ -137,19 +141,20 @@
   }
 }
 
-/* One column per week and one cell per day. */
+/* One row per week and one cell per day, as in the schedule. */
 .mix-calendar {
-  display: flex;
-  gap: 4px;
+  display: grid;
+  grid-auto-rows: minmax(0, 22px);
+  gap: 3px;
+  height: 97px;
   margin-top: 16px;
   & div {
-    display: grid;
-    flex: 1;
+    display: flex;
     gap: 3px;
   }
   & span {
-    height: 9px;
-    border-radius: 3px;
+    flex: 1;
+    border-radius: 6px;
     background: var(--inset);
   }
   & span[data-equipment] {
@@ -158,23 +163,26 @@
 }
 
 .phone {
-  max-height: calc(100vh - 230px);
+  max-height: calc(100vh - 200px);
   min-height: 480px;
   padding: 28px 16px;
   overflow-y: auto;
   border: 8px solid var(--inset);
   border-radius: 40px;
   scrollbar-width: none;
-  & h3 {
+  & h2 {
     margin-block: 4px 16px;
     font: var(--font-title);
     letter-spacing: -0.025em;
   }
-  & h4 {
-    margin-block: 24px 8px;
+  & .card {
+    display: grid;
+    gap: 12px;
+    margin-top: 12px;
+    padding: 16px;
   }
-  & p:not(.label) {
-    margin-bottom: 12px;
+  & .card p {
+    color: var(--text-secondary);
     white-space: pre-line;
   }
 }

@@ -120,8 +120,7 @@ textarea {
     border-color: var(--danger);
   }
   &[aria-invalid]:focus-visible {
-    outline: 2px solid var(--danger);
-    outline-offset: 2px;
+    box-shadow: 0 0 0 4px color-mix(in srgb, var(--danger) 30%, transparent);
   }
 }
 ::placeholder {

@@ -34,8 +34,17 @@
   & aside {
     position: sticky;
     top: 148px;
-    display: grid;
-    gap: 8px;
+  }
+  /* Above a full-width section, both columns end on one line. */
+  &:has(+ section) {
+    align-items: stretch;
+    & aside {
+      position: static;
+      display: grid;
+    }
+    & > .stack {
+      align-content: stretch;
+    }
   }
 }
 
@@ -65,6 +74,10 @@
   display: grid;
   align-items: start;
   gap: 8px;
+}
+.row > .error {
+  grid-column: 1 / -1;
+  margin-block: -4px 4px;
 }
 .row-actions {
   display: flex;
@@ -98,10 +111,6 @@
   :is(.segment-row, .season-row):first-child .row-actions {
     margin-top: 24px;
   }
-  .segment-row > .field:first-child .error {
-    width: max-content;
-    max-width: 300px;
-  }
 }
 
 @media (width < 1160px) {
@@ -120,13 +129,22 @@
     border-top: 1px solid var(--separator);
   }
   .segment-row {
-    grid-template-columns: 96px minmax(0, 1fr);
+    grid-template-columns: 80px minmax(0, 1fr) auto;
   }
   .season-row {
     grid-template-columns: minmax(0, 1fr);
   }
-  .row > :is(.targets, .row-actions) {
-    grid-column: 1 / -1;
+  .targets {
+    grid-column: 1 / 3;
+  }
+  .segment-row .row-actions {
+    grid-area: 1 / 3 / 3;
+    flex-direction: column;
+    justify-content: space-around;
+    align-self: stretch;
+  }
+  .editor-header {
+    position: static;
   }
   .editor-header .actions {
     flex: 1 1 100%;

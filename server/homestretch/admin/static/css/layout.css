@@ -19,8 +19,7 @@ h1 {
   letter-spacing: -0.025em;
 }
 h2,
-h3,
-h4 {
+h3 {
   font: var(--font-subheading);
   letter-spacing: -0.01em;
 }
@@ -249,6 +248,9 @@ main {
   }
   .tabs {
     grid-area: 2 / 1 / auto / -1;
+  }
+  .page-header .button {
+    padding-inline: 16px;
   }
   .account .caption,
   .brand span {

@@ -31,20 +31,21 @@
   </header>
   {% call(segment) fields.row_list(form.segments, "segment", form.max_segment_count) %}
   <div class="row segment-row" role="group">
-    {{ fields.labelled(segment.start_sec, class="number") }}
-    {{ fields.labelled(segment.title) }}
+    {{ fields.cell(segment.start_sec, class="number") }}
+    {{ fields.cell(segment.title) }}
     <div class="targets" data-only="machine">
-      {{ fields.labelled(segment.target_cadence, class="number") }}
-      {{ fields.labelled(segment.target_resistance, class="number", placeholder="%") }}
+      {{ fields.cell(segment.target_cadence, class="number") }}
+      {{ fields.cell(segment.target_resistance, class="number", placeholder="%") }}
     </div>
     <div class="targets strength" data-only="strength">
-      {{ fields.labelled(segment.exercise) }}
-      {{ fields.labelled(segment.target_reps, class="number") }}
+      {{ fields.cell(segment.exercise) }}
+      {{ fields.cell(segment.target_reps, class="number") }}
     </div>
     <div class="row-actions">
       {{ fields.row_button("duplicate", "segment") }}
       {{ fields.row_button("remove", "segment") }}
     </div>
+    {{ fields.row_errors(segment) }}
   </div>
   {% endcall %}
 </section>

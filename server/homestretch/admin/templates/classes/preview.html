@@ -2,7 +2,8 @@
 {% set bars = screen.compute_form_profile(form) %}
 {% set duration_sec = form.duration_sec.data or 0 %}
 <div class="card record cover" data-equipment="{{ form.equipment.data }}">
-  <h3>{{ form.title.data or "Untitled class" }}</h3>
+  <p class="label">Preview</p>
+  <h2>{{ form.title.data or "Untitled class" }}</h2>
   {{ ui.icon(form.equipment.data) }}
   <p class="caption">
     {{ labels.EQUIPMENT.get(form.equipment.data) }} · {{ labels.format_minutes(duration_sec) ~ " ·" if duration_sec }}

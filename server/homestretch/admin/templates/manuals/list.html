@@ -5,6 +5,6 @@
 {{ ui.icon("manuals") }}
 <p class="caption">{{ row.model }} · Updated {{ row.updated_at.day }} {{ row.updated_at.strftime("%b %Y") }}</p>
 <p class="description">
-  {{- screen.load_form(row).split_body() | rejectattr("is_heading") | map(attribute="text") | first | truncate(130) -}}
+  {{- screen.load_form(row).sections | map(attribute="paragraphs") | select | first | first | truncate(130) -}}
 </p>
 {% endblock %}

@@ -35,7 +35,7 @@
     {{ fields.labelled(form.title) }}
     {{ fields.labelled(form.goal) }}
   </div>
-  {{ fields.labelled(form.description, rows=3) }}
+  {{ fields.labelled(form.description, rows=5) }}
 </section>
 {% endblock %}
 
