@@ -1,4 +1,5 @@
 import { addAccountRoutes } from './accountRoutes';
+import { addBodyRoutes } from './bodyRoutes';
 import { addDeviceRoutes, addManualRoutes } from './deviceRoutes';
 import { HttpRouter } from './HttpRouter';
 import { LeaderboardDirectory } from './LeaderboardDirectory';
@@ -14,5 +15,6 @@ export class InMemoryApi extends HttpRouter {
   readonly accounts = addAccountRoutes(this, this.users);
   readonly training = addTrainingRoutes(this, this.users);
   readonly leaderboards = new LeaderboardDirectory(this, this.users);
+  readonly bodyRecords = addBodyRoutes(this, this.users);
   readonly workouts = addWorkoutRoutes(this, this.users);
 }

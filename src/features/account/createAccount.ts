@@ -2,7 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/ApiClient';
 import { QueryCache } from '@/api/queryCache';
-import type { User } from '@/api/types';
+import type { BodyRecord, User } from '@/api/types';
+import { createBodyRecordTimeline } from '@/features/body/bodyRecords';
 import { Catalogue } from '@/features/classes/Catalogue';
 import { AutoResistance } from '@/features/classes/live/AutoResistance';
 import { ClassGuide } from '@/features/classes/live/ClassGuide';
@@ -17,6 +18,7 @@ import { RecordingManager } from '@/features/recording/RecordingManager';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Services } from '@/services/services';
 import { createRootStorage, type JsonStorage } from '@/storage/JsonStorage';
+import type { SyncedTimeline } from '@/sync/SyncedTimeline';
 import { UploadQueue } from '@/sync/UploadQueue';
 
 import { type AccountLifecycle, startModules } from './accountLifecycle';
@@ -33,6 +35,7 @@ export interface Account extends AccountLifecycle {
   profile: ProfileRepository;
   devices: DeviceManager;
   workouts: WorkoutRepository;
+  bodyRecords: SyncedTimeline<BodyRecord>;
   personalBests: PersonalBestRepository;
   health: HealthSyncService;
   notifications: NotificationManager;
@@ -60,6 +63,8 @@ export async function createAccount(
   const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
   const personalBests = new PersonalBestRepository(storage, workouts);
   const health = new HealthSyncService(storage.createScope('health'), services, workouts);
+  const bodyRecords = createBodyRecordTimeline(storage.createScope('body'), api, uploadQueue);
+  bodyRecords.addObserver(health.weighIns);
   const catalogue = new Catalogue(api, queryCache.client);
   const calendar = new TrainingCalendar(services.clock);
   const enrollments = new EnrollmentRepository({
@@ -83,7 +88,7 @@ export async function createAccount(
     clock: services.clock,
     devices,
     generateId: services.generateId,
-    getWeightKg: () => null,
+    getWeightKg: () => bodyRecords.store.getState().items[0]?.weightKg ?? null,
     storage: storage.createScope('recording'),
     workouts,
   });
@@ -96,6 +101,7 @@ export async function createAccount(
     profile,
     devices,
     workouts,
+    bodyRecords,
     health,
     notifications,
     catalogue,
@@ -119,6 +125,7 @@ export async function createAccount(
     profile,
     devices,
     workouts,
+    bodyRecords,
     personalBests,
     health,
     notifications,

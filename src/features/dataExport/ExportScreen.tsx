@@ -1,6 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
 import FileArchive from 'lucide-react-native/icons/file-archive';
-import Scale from 'lucide-react-native/icons/scale';
 import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import type { DataExport } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -36,8 +36,7 @@ function ExportStatus({ dataExport }: { dataExport: DataExport }): ReactElement 
       <Card variant="highlight">
         <Text variant="subheading">Your export is ready</Text>
         <Text tone="textSecondary">
-          Only you can download it, until {formatShortDate(expiresAt, nowMs)} at{' '}
-          {formatTimeOfDay(expiresAt)}.
+          Available until {formatShortDate(expiresAt, nowMs)} at {formatTimeOfDay(expiresAt)}.
         </Text>
       </Card>
     );
@@ -46,7 +45,7 @@ function ExportStatus({ dataExport }: { dataExport: DataExport }): ReactElement 
     <Card variant="highlight">
       <Text variant="subheading">Preparing your export</Text>
       <ProgressBar label="Export progress" progress={progress} />
-      <Text tone="textSecondary">You can leave this screen and come back.</Text>
+      <Text tone="textSecondary">It continues if you leave.</Text>
     </Card>
   );
 }
@@ -95,7 +94,7 @@ export function ExportScreen(): ReactElement {
           subtitle="Totals, sets and every recorded second"
         />
         <ListRow
-          leading={<IconBadge icon={Scale} tone="cadence" />}
+          leading={<IconBadge icon={EQUIPMENT_ICONS.scale} tone="cadence" />}
           title="Weigh-ins"
           subtitle="Weight and body composition"
         />

@@ -9,19 +9,42 @@ import { IconBadge } from '@/components/IconBadge';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAccount } from '@/features/account/AccountContext';
+import { buildBodyRecord } from '@/features/body/bodyRecords';
+import { type WeightDraft, WeightFields } from '@/features/body/WeightFields';
+import { useServices } from '@/services/ServicesContext';
+import { parseWeightKg } from '@/units/parsing';
 
 import { useOnboardingForm } from './OnboardingLayout';
 import { StepScreen } from './StepScreen';
 
 export function FinishStep(): ReactElement {
   const account = useAccount();
-  const { profile, onChange } = useOnboardingForm();
-  const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const { clock, generateId } = useServices();
+  const { draft, profile, onChange } = useOnboardingForm();
+  const [status, setStatus] = useState<'idle' | 'invalid' | 'saving' | 'failed'>('idle');
+  const [recordIdentity] = useState(() => ({ id: generateId(), measuredAtMs: clock.getTimeMs() }));
+  const [weightDraft, setWeightDraft] = useState<WeightDraft>({
+    unit: draft.weightUnit,
+    text: '',
+    poundsText: '',
+  });
+  const { unit, text, poundsText } = weightDraft;
+  const weight = (text + poundsText).trim() ? parseWeightKg(text, unit, poundsText) : null;
 
-  // On success the root layout replaces Onboarding with Home.
-  function saveProfile(completeProfile: Profile): void {
-    setStatus('saving');
-    account.profile.save(completeProfile).catch(() => setStatus('failed'));
+  // The profile is saved last, because the root layout then replaces Onboarding with Home.
+  async function saveAnswers(completeProfile: Profile): Promise<void> {
+    if (weight?.value) {
+      const { heightCm } = completeProfile;
+      await account.bodyRecords.add(
+        buildBodyRecord({ ...recordIdentity, source: 'manual', weightKg: weight.value, heightCm }),
+      );
+    }
+    await account.profile.save(completeProfile);
+  }
+
+  function finishOnboarding(completeProfile: Profile): void {
+    setStatus(weight?.error ? 'invalid' : 'saving');
+    if (!weight?.error) saveAnswers(completeProfile).catch(() => setStatus('failed'));
   }
 
   if (!profile) return <Redirect href="/onboarding" />;
@@ -34,10 +57,16 @@ export function FinishStep(): ReactElement {
         <Button
           label="Start training"
           isLoading={status === 'saving'}
-          onPress={() => saveProfile(profile)}
+          onPress={() => finishOnboarding(profile)}
         />
       }
     >
+      <WeightFields
+        label="Current weight"
+        draft={weightDraft}
+        error={status === 'invalid' ? weight?.error : undefined}
+        onChange={setWeightDraft}
+      />
       <RowGroup>
         <SwitchRow
           leading={<IconBadge icon={Trophy} tone="energy" />}

@@ -1,0 +1,1 @@
+export { WeightEntryScreen as default } from '@/features/body/WeightEntryScreen';

@@ -1,0 +1,1 @@
+export { WeighInScreen as default } from '@/features/body/WeighInScreen';
