@@ -1,6 +1,3 @@
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-
 import {
   getActiveDurationMs,
   HEALTH_DATA_TYPES,
@@ -8,6 +5,9 @@ import {
   type HealthWorkout,
 } from '@/services/healthStore';
 import { formatClock } from '@/units/quantities';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
 
 import type { DevServices } from '../createDevServices';
 import { PanelButton, PanelSection, PanelText } from './controls';

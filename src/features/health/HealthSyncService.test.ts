@@ -1,10 +1,10 @@
 import { HEALTH_DATA_TYPES } from '@/services/healthStore';
 
+import { DEFERRAL_DELAY_MS, RETRY_DELAYS_MS } from './HealthTaskRunner';
 import { createSamples } from '../../../test/factories';
 import { createWeighIn } from '../../../test/health/healthFixtures';
 import { HealthTestPhone } from '../../../test/health/HealthTestPhone';
 import { openTestAccount } from '../../../test/openTestAccount';
-import { DEFERRAL_DELAY_MS, RETRY_DELAYS_MS } from './HealthTaskRunner';
 
 const ALL_RETRIES_MS = RETRY_DELAYS_MS.reduce((sum, delayMs) => sum + delayMs);
 

@@ -1,8 +1,8 @@
 import { getActiveDurationMs } from '@/services/healthStore';
 
+import { buildHealthWeighIn, buildHealthWorkout, MAX_SERIES_POINT_COUNT } from './healthRecords';
 import { createSamples, createWorkout } from '../../../test/factories';
 import { createWeighIn } from '../../../test/health/healthFixtures';
-import { buildHealthWeighIn, buildHealthWorkout, MAX_SERIES_POINT_COUNT } from './healthRecords';
 
 const START_MS = Date.parse('2027-01-12T06:00:00Z');
 const NOW_MS = Date.parse('2027-01-13T09:00:00Z');

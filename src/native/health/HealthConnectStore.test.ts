@@ -1,9 +1,9 @@
 import { Linking } from 'react-native';
 
+import { HealthConnectStore } from './HealthConnectStore';
 import { HealthConnectDouble } from '../../../test/health/HealthConnectDouble';
 import { createHealthWeighIn, createHealthWorkout } from '../../../test/health/healthFixtures';
 
-import { HealthConnectStore } from './HealthConnectStore';
 
 async function createGrantedStore() {
   const library = new HealthConnectDouble();

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 
+import { HealthKitStore } from './HealthKitStore';
 import {
   createHealthWeighIn,
   createHealthWorkout,
@@ -7,7 +8,6 @@ import {
 } from '../../../test/health/healthFixtures';
 import { HealthKitDouble } from '../../../test/health/HealthKitDouble';
 
-import { HealthKitStore } from './HealthKitStore';
 
 async function createGrantedStore({ iosVersion = 18, isPatched = true, refusedTypes = [] } = {}) {
   const library = new HealthKitDouble({ iosVersion, isPatched });
