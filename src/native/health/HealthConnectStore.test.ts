@@ -4,7 +4,6 @@ import { HealthConnectStore } from './HealthConnectStore';
 import { HealthConnectDouble } from '../../../test/health/HealthConnectDouble';
 import { createHealthWeighIn, createHealthWorkout } from '../../../test/health/healthFixtures';
 
-
 async function createGrantedStore() {
   const library = new HealthConnectDouble();
   const store = new HealthConnectStore(library);

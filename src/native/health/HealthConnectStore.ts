@@ -1,10 +1,5 @@
 import { Linking } from 'react-native';
-import type * as HealthConnect from 'react-native-health-connect';
-import {
-  SdkAvailabilityStatus,
-  type HealthConnectRecord,
-  type RecordType,
-} from 'react-native-health-connect';
+import * as healthConnect from 'react-native-health-connect';
 
 import {
   assertCategoryGranted,
@@ -26,7 +21,7 @@ import {
 } from './healthConnectRecords';
 
 export type HealthConnectLibrary = Pick<
-  typeof HealthConnect,
+  typeof healthConnect,
   | 'deleteRecordsByUuids'
   | 'getGrantedPermissions'
   | 'getSdkStatus'
@@ -94,7 +89,7 @@ export class HealthConnectStore implements HealthStore {
 
   private async insertGrantedRecords(
     category: HealthCategory,
-    records: HealthConnectRecord[],
+    records: healthConnect.HealthConnectRecord[],
   ): Promise<void> {
     const writableTypes = await this.listWritableTypes(category);
     // `insertRecords` accepts one record type per call.
@@ -104,7 +99,7 @@ export class HealthConnectStore implements HealthStore {
     }
   }
 
-  private async listWritableTypes(category: HealthCategory): Promise<RecordType[]> {
+  private async listWritableTypes(category: HealthCategory): Promise<healthConnect.RecordType[]> {
     const access = await this.getAccess();
     assertCategoryGranted(access, category);
     return HEALTH_DATA_TYPES[category]
@@ -114,9 +109,9 @@ export class HealthConnectStore implements HealthStore {
 
   private async getAvailability(): Promise<HealthAccess['availability']> {
     switch (await this.library.getSdkStatus().catch(throwStoreError)) {
-      case SdkAvailabilityStatus.SDK_AVAILABLE:
+      case healthConnect.SdkAvailabilityStatus.SDK_AVAILABLE:
         return 'available';
-      case SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED:
+      case healthConnect.SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED:
         return 'installRequired';
       default:
         return 'unsupported';

@@ -8,7 +8,6 @@ import {
 } from '../../../test/health/healthFixtures';
 import { HealthKitDouble } from '../../../test/health/HealthKitDouble';
 
-
 async function createGrantedStore({ iosVersion = 18, isPatched = true, refusedTypes = [] } = {}) {
   const library = new HealthKitDouble({ iosVersion, isPatched });
   library.conditions.update({ refusedTypes });
