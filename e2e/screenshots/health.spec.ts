@@ -90,7 +90,7 @@ test('Health settings, refused', async ({ page, phone }) => {
 });
 
 for (const [availability, title] of [
-  ['installRequired', 'Get Apple Health'],
+  ['installRequired', 'Get Health Connect'],
   ['unsupported', 'Not available on this device'],
 ] as const) {
   test(`Health settings, ${availability}`, async ({ page, phone }) => {

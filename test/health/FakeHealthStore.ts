@@ -21,10 +21,15 @@ export interface FakeHealthRecords {
 
 /** Records what is written. `conditions` makes it refuse, fail, lock or go missing on demand. */
 export class FakeHealthStore implements HealthStore {
-  readonly name = Platform.OS === 'android' ? 'Health Connect' : 'Apple Health';
   readonly conditions = new HealthConditions();
   readonly records = createStore<FakeHealthRecords>(() => ({ workouts: [], weighIns: [] }));
   openSettingsCount = 0;
+
+  /** Only Health Connect can be missing, so the fake takes that name then on any platform. */
+  get name(): HealthStore['name'] {
+    const isMissing = this.conditions.state.availability === 'installRequired';
+    return Platform.OS === 'android' || isMissing ? 'Health Connect' : 'Apple Health';
+  }
 
   async getAccess(): Promise<HealthAccess> {
     const { availability } = this.conditions.state;

@@ -57,7 +57,7 @@ function HealthContent(): ReactElement {
       <StateView
         icon={Download}
         title={`Get ${healthStore.name}`}
-        message="Install or update it, then come back to share your workouts with your other health apps."
+        message="Install or update it, then come back to add your workouts."
         action={{
           label: 'Open Google Play',
           onPress: () => runAction(() => healthStore.openSettings()),
@@ -70,7 +70,7 @@ function HealthContent(): ReactElement {
       <StateView
         icon={HeartOff}
         title="Not available on this device"
-        message={`${healthStore.name} needs a newer system, or is blocked by a work profile. Homestretch still saves every workout.`}
+        message={`${healthStore.name} needs a newer system, or is restricted here. Homestretch still saves every workout.`}
       />
     );
   }

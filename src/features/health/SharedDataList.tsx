@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/Icon';
@@ -44,7 +45,13 @@ export function SharedDataList({ access }: { access: HealthAccess }): ReactEleme
             key={type}
             title={DATA_TYPE_NAMES[type]}
             value={access.permissions[type] ? 'Shared' : 'Not allowed'}
-            trailing={access.permissions[type] && <Icon icon={Check} tone="success" />}
+            trailing={
+              access.permissions[type] ? (
+                <Icon icon={Check} tone="success" />
+              ) : (
+                <Icon icon={Minus} tone="warning" />
+              )
+            }
           />
         ))}
         {types.length > 0 && (
