@@ -10,7 +10,7 @@ import type { HealthFault } from './HealthConditions';
 import type { StoreHarness } from './storeHarnesses';
 
 export const STEP_FAULTS = ['failed', 'busy', 'kill', 'revoke'] as const;
-export type StepFault = (typeof STEP_FAULTS)[number];
+type StepFault = (typeof STEP_FAULTS)[number];
 
 const SETTLE_ROUND_MS = 120_000;
 

@@ -38,7 +38,7 @@ const TYPE_RULES: Record<string, TypeRule> = {
   HKQuantityTypeIdentifierBodyFatPercentage: { dataType: 'bodyFat', unit: '%', maxValue: 1 },
 };
 
-export interface HealthKitObject {
+interface HealthKitObject {
   identifier: string;
   startMs: number;
   endMs: number;
