@@ -5,6 +5,7 @@ import { HEALTH_DATA_TYPES } from '@/services/healthStore';
 import { createTestServices } from '../../../test/createTestServices';
 import { createSamples, createWorkout } from '../../../test/factories';
 import { createWeighIn } from '../../../test/health/healthFixtures';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const ALL_RETRIES_MS = 40_000;
@@ -19,13 +20,14 @@ async function renderHealthScreen({
   return services;
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
+/** Testing Library does not recognise Android's native switch, whose state is the `on` prop. */
+function isSwitchOn(name) {
+  const { value, on } = screen.getByLabelText(name).props;
+  return value ?? on;
 }
 
 async function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  fireEvent(screen.getByLabelText(name), 'valueChange', value);
   await advanceTime(0);
 }
 
@@ -35,7 +37,7 @@ describe('turning sync on and off', () => {
   it('starts with nothing shared', async () => {
     const { healthStore } = await renderHealthScreen();
     expect(screen.getByRole('heading', { name: healthStore.name })).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: 'Workouts' })).not.toBeChecked();
+    expect(isSwitchOn('Workouts')).toBe(false);
     expect(screen.getByText('Nothing is shared')).toBeOnTheScreen();
   });
 
@@ -44,25 +46,25 @@ describe('turning sync on and off', () => {
     await setSwitch('Workouts', true);
     expect(screen.getByText(/adds each workout with its distance/)).toBeOnTheScreen();
     expect(healthStore.conditions.state.requestCount).toBe(0);
-    await pressButton('Continue');
-    expect(screen.getByRole('switch', { name: 'Workouts' })).toBeChecked();
+    await pressControl('Continue');
+    expect(isSwitchOn('Workouts')).toBe(true);
     expect(screen.getAllByText('Shared')).toHaveLength(6);
   });
 
   it('does not ask after "Not now"', async () => {
     const { healthStore } = await renderHealthScreen();
     await setSwitch('Workouts', true);
-    await pressButton('Not now');
+    await pressControl('Not now');
     expect(healthStore.conditions.state.requestCount).toBe(0);
-    expect(screen.getByRole('switch', { name: 'Workouts' })).not.toBeChecked();
+    expect(isSwitchOn('Workouts')).toBe(false);
   });
 
   it('asks for weigh-ins separately', async () => {
     const { healthStore } = await renderHealthScreen();
     await setSwitch('Weigh-ins', true);
-    await pressButton('Continue');
+    await pressControl('Continue');
     expect(healthStore.conditions.state.grantedTypes).toEqual(['weight', 'bodyFat']);
-    expect(screen.getByRole('switch', { name: 'Workouts' })).not.toBeChecked();
+    expect(isSwitchOn('Workouts')).toBe(false);
   });
 
   it('turns off and on again without a second explanation', async () => {
@@ -70,14 +72,14 @@ describe('turning sync on and off', () => {
     await setSwitch('Workouts', false);
     expect(screen.getByText('Nothing is shared')).toBeOnTheScreen();
     await setSwitch('Workouts', true);
-    expect(screen.getByRole('switch', { name: 'Workouts' })).toBeChecked();
+    expect(isSwitchOn('Workouts')).toBe(true);
   });
 
   it('reports a permission request that fails', async () => {
     const { healthStore, snackbar } = await renderHealthScreen();
     jest.spyOn(healthStore, 'requestPermissions').mockRejectedValue(new Error('No activity'));
     await setSwitch('Workouts', true);
-    await pressButton('Continue');
+    await pressControl('Continue');
     expect(snackbar.getTexts()).toEqual([`Couldn’t reach ${healthStore.name}. Try again.`]);
   });
 });
@@ -87,8 +89,8 @@ describe('missing permission', () => {
 
   it('links to system settings after a refusal or a suppressed dialog', async () => {
     const { healthStore } = await renderHealthScreen(refusal);
-    expect(screen.getByRole('switch', { name: 'Workouts' })).not.toBeChecked();
-    await pressButton(`Open ${healthStore.name}`);
+    expect(isSwitchOn('Workouts')).toBe(false);
+    await pressControl(`Open ${healthStore.name}`);
     expect(healthStore.openSettingsCount).toBe(1);
   });
 
@@ -97,12 +99,12 @@ describe('missing permission', () => {
     healthStore.conditions.update({ grantedTypes: [...HEALTH_DATA_TYPES.workouts] });
     act(() => appState.setForeground(true));
     await advanceTime(0);
-    expect(screen.getByRole('switch', { name: 'Workouts' })).toBeChecked();
+    expect(isSwitchOn('Workouts')).toBe(true);
   });
 
   it('drops the notice after "Keep it off"', async () => {
     await renderHealthScreen(refusal);
-    await pressButton('Keep it off');
+    await pressControl('Keep it off');
     expect(screen.queryByText('Allow access to add workouts')).not.toBeOnTheScreen();
   });
 
@@ -120,7 +122,7 @@ describe('missing permission', () => {
       prepare: connectWorkouts,
     });
     expect(screen.getByText('Not allowed')).toBeOnTheScreen();
-    await pressButton('Change permissions');
+    await pressControl('Change permissions');
     expect(healthStore.openSettingsCount).toBe(1);
   });
 });
@@ -139,15 +141,15 @@ describe('store availability', () => {
     getAccess.mockRejectedValue(new Error('Binder died'));
     await renderHealthScreen({ services });
     getAccess.mockRestore();
-    await pressButton('Try again');
-    expect(screen.getByRole('switch', { name: 'Workouts' })).toBeOnTheScreen();
+    await pressControl('Try again');
+    expect(screen.getByLabelText('Workouts')).toBeOnTheScreen();
   });
 
   it('offers the install page when the store is missing or outdated', async () => {
     const { healthStore } = await renderHealthScreen({
       conditions: { availability: 'installRequired' },
     });
-    await pressButton('Open Google Play');
+    await pressControl('Open Google Play');
     expect(healthStore.openSettingsCount).toBe(1);
   });
 
@@ -182,7 +184,7 @@ describe('sync activity', () => {
       prepare: saveConnectedWorkout,
     });
     await advanceTime(ALL_RETRIES_MS);
-    await pressButton('Retry: Free ride');
+    await pressControl('Retry: Free ride');
     expect(screen.queryByText('Couldn’t sync')).not.toBeOnTheScreen();
     expect(healthStore.records.getState().workouts).toHaveLength(1);
   });
@@ -210,7 +212,7 @@ describe('sync activity', () => {
       });
       services.healthStore.conditions.injectFault = () =>
         new Promise((resolve) => setTimeout(resolve, 500, null));
-      await pressButton('Add past workouts');
+      await pressControl('Add past workouts');
       return services;
     }
 
@@ -224,7 +226,7 @@ describe('sync activity', () => {
 
     it('can be stopped', async () => {
       await startBackfill();
-      await pressButton('Stop');
+      await pressControl('Stop');
       expect(screen.getByRole('button', { name: 'Add past workouts' })).toBeOnTheScreen();
     });
   });

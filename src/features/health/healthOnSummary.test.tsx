@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { createSamples, createWorkout } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const ALL_RETRIES_MS = 40_000;
@@ -27,11 +28,6 @@ async function renderSummary({ connect = 'never', conditions = {}, laterConditio
   return services;
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
-}
-
 describe('the first Summary', () => {
   it('explains sync and does not ask by itself', async () => {
     const { healthStore } = await renderSummary();
@@ -41,7 +37,7 @@ describe('the first Summary', () => {
 
   it('adds the workout once permission is granted', async () => {
     const { healthStore } = await renderSummary();
-    await pressButton(`Connect ${healthStore.name}`);
+    await pressControl(`Connect ${healthStore.name}`);
     expect(screen.getByText('Synced')).toBeOnTheScreen();
     expect(screen.queryByText(INVITATION)).not.toBeOnTheScreen();
   });
@@ -50,7 +46,7 @@ describe('the first Summary', () => {
     const { healthStore, snackbar } = await renderSummary({
       conditions: { refusedTypes: ['workout'] },
     });
-    await pressButton(`Connect ${healthStore.name}`);
+    await pressControl(`Connect ${healthStore.name}`);
     expect(screen.getByText('Off')).toBeOnTheScreen();
     expect(screen.queryByText(INVITATION)).not.toBeOnTheScreen();
     expect(snackbar.getTexts()).toEqual([]);
@@ -58,7 +54,7 @@ describe('the first Summary', () => {
 
   it('stops inviting after "Not now"', async () => {
     await renderSummary();
-    await pressButton('Not now');
+    await pressControl('Not now');
     expect(screen.queryByText(INVITATION)).not.toBeOnTheScreen();
   });
 
@@ -71,7 +67,7 @@ describe('the first Summary', () => {
 describe('the status row', () => {
   it('leads from Off to the Health screen', async () => {
     const { healthStore } = await renderSummary();
-    await pressButton(`${healthStore.name}: Off`);
+    await pressControl(`${healthStore.name}: Off`);
     expect(screen).toHavePathname('/settings/health');
   });
 
@@ -91,13 +87,13 @@ describe('the status row', () => {
     });
     await advanceTime(ALL_RETRIES_MS);
     expect(screen.getByText('Sync failed')).toBeOnTheScreen();
-    await pressButton(`Retry: ${healthStore.name}`);
+    await pressControl(`Retry: ${healthStore.name}`);
     expect(screen.getByText('Synced')).toBeOnTheScreen();
   });
 
   it('adds a workout from before sync was turned on', async () => {
     const { healthStore } = await renderSummary({ connect: 'after' });
-    await pressButton(`Add: ${healthStore.name}`);
+    await pressControl(`Add: ${healthStore.name}`);
     expect(screen.getByText('Synced')).toBeOnTheScreen();
   });
 });
@@ -105,21 +101,21 @@ describe('the status row', () => {
 describe('deleting a workout', () => {
   it('announces and removes the copy in the store', async () => {
     const { healthStore } = await renderSummary({ connect: 'before' });
-    await pressButton('Delete workout');
+    await pressControl('Delete workout');
     expect(screen.getByText(new RegExp(`removed from ${healthStore.name}\\.`))).toBeOnTheScreen();
-    await pressButton('Delete');
+    await pressControl('Delete');
     expect(healthStore.records.getState().workouts).toEqual([]);
   });
 
   it('says that the removal waits for a revoked permission', async () => {
     await renderSummary({ connect: 'before', laterConditions: { grantedTypes: [] } });
-    await pressButton('Delete workout');
+    await pressControl('Delete workout');
     expect(screen.getByText(/once you allow access again/)).toBeOnTheScreen();
   });
 
   it('does not mention the store when it has no copy', async () => {
     const { healthStore } = await renderSummary();
-    await pressButton('Delete workout');
+    await pressControl('Delete workout');
     expect(
       screen.queryByText(new RegExp(`removed from ${healthStore.name}`)),
     ).not.toBeOnTheScreen();
