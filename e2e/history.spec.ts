@@ -1,6 +1,6 @@
-import { createSamples, createWorkout } from '../test/factories';
 import { expect, test } from './fixtures';
 import { createMember } from './Phone';
+import { createSamples, createWorkout } from '../test/factories';
 
 test('a restored workout shows its chart and can be deleted', async ({ page, phone }) => {
   const member = await createMember();

@@ -1,6 +1,6 @@
-import { fetchSignInCode } from '../dev/testLogins';
 import { expect, test } from './fixtures';
 import { createEmail, createMember, getApiBaseUrl } from './Phone';
+import { fetchSignInCode } from '../dev/testLogins';
 
 test('a new member signs in by email, after one wrong code, and finishes Onboarding', async ({
   page,

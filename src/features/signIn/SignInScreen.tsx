@@ -22,7 +22,9 @@ import {
   RESEND_INTERVAL_SEC,
 } from './signInInput';
 
-const ARTWORK_HEIGHT_FRACTION = 0.2;
+/** Window height that the text and the form need; the artwork gets what is left. */
+const RESERVED_HEIGHT = 560;
+const MAX_ARTWORK_HEIGHT = 170;
 const ARTWORK_SEGMENTS = (
   [
     [3, 0.15],
@@ -44,7 +46,8 @@ const ARTWORK_SEGMENTS = (
 export function SignInScreen(): ReactElement {
   const auth = useAuth();
   const router = useRouter();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const artworkHeight = Math.min(height / fontScale - RESERVED_HEIGHT, MAX_ARTWORK_HEIGHT);
   const isExpired = useStore(auth.store, (state) => state.isExpired);
   const [emailText, setEmailText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -107,7 +110,7 @@ export function SignInScreen(): ReactElement {
     >
       <Logo />
       <Column gap="xxl" justify="flex-end" style={{ flexGrow: 1 }}>
-        <SegmentProfile segments={ARTWORK_SEGMENTS} height={height * ARTWORK_HEIGHT_FRACTION} />
+        {artworkHeight > 0 && <SegmentProfile segments={ARTWORK_SEGMENTS} height={artworkHeight} />}
         <Column gap="sm">
           <Text variant="display">Every ride, row and rep counts.</Text>
           <Text tone="textSecondary">Connect your equipment and train at home.</Text>

@@ -5,7 +5,6 @@ import type { WorkoutSession } from '@/api/types';
 import { Card } from '@/components/Card';
 import { Metric } from '@/components/Metric';
 import { Separator } from '@/components/RowGroup';
-import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/features/account/AccountContext';
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -24,11 +23,11 @@ export function TotalsCard({ workout }: { workout: WorkoutSession }): ReactEleme
   const columnStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.half : styles.third;
   return (
     <Card tint={workout.equipment}>
-      <Row gap="sm">
+      <View style={styles.grid}>
         {totals.slice(0, HEADLINE_COUNT).map((total) => (
-          <Metric key={total.label} {...total} size="large" style={styles.headline} />
+          <Metric key={total.label} {...total} size="large" style={styles.half} />
         ))}
-      </Row>
+      </View>
       <Separator />
       <View style={styles.grid}>
         {totals.slice(HEADLINE_COUNT).map((total) => (
@@ -41,8 +40,8 @@ export function TotalsCard({ workout }: { workout: WorkoutSession }): ReactEleme
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  headline: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  half: { width: '50%' },
-  third: { width: '33.3%' },
+  // A total that outgrows its column wraps instead of being cut off.
+  half: { minWidth: '50%', paddingRight: spacing.xs },
+  third: { minWidth: '33.3%', paddingRight: spacing.xxs },
 }));
