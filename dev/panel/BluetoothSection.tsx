@@ -1,14 +1,13 @@
-import { useState, type ReactElement } from 'react';
-
 import type { BluetoothDeviceKind } from '@/bluetooth/classifyDevice';
 import type { BluetoothState } from '@/services/bluetoothCentral';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
+import { useState, type ReactElement } from 'react';
 
 import type { DevServices } from '../createDevServices';
+import { PanelButton, PanelSection } from './controls';
 import { SimulatedMachine } from '../simulators/SimulatedMachine';
 import type { SimulatedPeripheral } from '../simulators/SimulatedPeripheral';
 import type { SimulatedLoad } from '../simulators/SimulatedScale';
-import { PanelButton, PanelSection } from './controls';
 
 const RADIO_STATES: [string, BluetoothState][] = [
   ['On', 'on'],

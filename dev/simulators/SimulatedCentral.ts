@@ -1,4 +1,3 @@
-import { createStore } from 'zustand/vanilla';
 
 import { ServiceUuid } from '@/bluetooth/uuids';
 import type {
@@ -11,6 +10,7 @@ import type {
   SystemSettingsPage,
 } from '@/services/bluetoothCentral';
 import type { Cancel, Clock } from '@/services/clock';
+import { createStore } from 'zustand/vanilla';
 
 import { SimulatedBike } from './SimulatedBike';
 import { SimulatedDumbbell } from './SimulatedDumbbell';

@@ -1,11 +1,8 @@
 import { systemClock } from '@/services/clock';
 
-import { SimulatedCentral } from '../../dev/simulators/SimulatedCentral';
 import { DeviceConnection, DISCONNECT_DELAY_MS } from './DeviceConnection';
 import { CharacteristicUuid } from './uuids';
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+import { SimulatedCentral } from '../../dev/simulators/SimulatedCentral';
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 

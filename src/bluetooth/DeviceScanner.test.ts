@@ -1,17 +1,15 @@
 import { systemClock } from '@/services/clock';
 
-import { SimulatedCentral } from '../../dev/simulators/SimulatedCentral';
 import { DeviceScanner, SCAN_DURATION_MS } from './DeviceScanner';
+import { SimulatedCentral } from '../../dev/simulators/SimulatedCentral';
 
 let central;
 let scanner;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   central = new SimulatedCentral(systemClock);
   scanner = new DeviceScanner(central, systemClock);
 });
-afterEach(() => jest.useRealTimers());
 
 test('a repeated advertisement does not notify subscribers', () => {
   scanner.startScan({ isUnfiltered: false });

@@ -14,13 +14,12 @@ let credentials;
 let reports;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2026, 2, 1, 7, 30, 15) });
+  jest.setSystemTime(new Date(2026, 2, 1, 7, 30, 15));
   const central = new SimulatedCentral(systemClock);
   scale = central.equipment.scale;
   connection = new DeviceConnection(central, systemClock, scale.advertisement.bleId);
   credentials = null;
 });
-afterEach(() => jest.useRealTimers());
 
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 

@@ -122,5 +122,5 @@ export function DeviceCard({ device, onOpenOptions }: DeviceCardProps): ReactEle
 
 const useStyles = createStyleHook(({ spacing }) => ({
   card: { paddingBottom: spacing.xxs },
-  actions: { marginHorizontal: -spacing.md },
+  actions: { marginRight: -spacing.md },
 }));

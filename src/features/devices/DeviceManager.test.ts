@@ -1,10 +1,10 @@
 import { CharacteristicUuid } from '@/bluetooth/uuids';
 
+import { PAIRING_TIMEOUT_MS } from './identifyDevice';
 import { createTestServices } from '../../../test/createTestServices';
 import { pairDevice } from '../../../test/devices';
 import { createProfile } from '../../../test/factories';
 import { openTestAccount } from '../../../test/openTestAccount';
-import { PAIRING_TIMEOUT_MS } from './identifyDevice';
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 

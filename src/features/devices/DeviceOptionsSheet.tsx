@@ -48,7 +48,7 @@ export function DeviceOptionsSheet({ device, onClose }: DeviceOptionsSheetProps)
     kind: { title: 'What is this machine?', message: 'This decides which workouts it’s used for.' },
     forget: {
       title: `Forget ${name}?`,
-      message: 'Your history stays. You can pair it again at any time.',
+      message: 'Your history stays, and you can pair this device again at any time.',
       icon: Unlink,
       iconTone: 'danger',
     },

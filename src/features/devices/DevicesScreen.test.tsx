@@ -3,11 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DISCONNECT_DELAY_MS } from '@/bluetooth/DeviceConnection';
 import { SCAN_DURATION_MS } from '@/bluetooth/DeviceScanner';
 
+import { PAIRING_TIMEOUT_MS } from './identifyDevice';
 import { createTestServices } from '../../../test/createTestServices';
 import { pairDevice } from '../../../test/devices';
 import { openTestAccount } from '../../../test/openTestAccount';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { PAIRING_TIMEOUT_MS } from './identifyDevice';
 
 async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));

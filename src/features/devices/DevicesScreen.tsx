@@ -25,6 +25,7 @@ export function DevicesScreen(): ReactElement {
   // The scan screen asks for the permission, when the member can see what it is for.
   const isPermissionAsked = useBluetoothState() !== 'permissionNotRequested';
 
+  const newestFirstDevices = [...devices].reverse();
   const openScan = (): void => router.push('/add-device');
 
   return (
@@ -43,7 +44,7 @@ export function DevicesScreen(): ReactElement {
           <Button label="Find my equipment" variant="secondary" onPress={openScan} />
         </StateView>
       )}
-      {devices.map((device) => (
+      {newestFirstDevices.map((device) => (
         <DeviceCard
           key={device.id}
           device={device}

@@ -92,7 +92,8 @@ export function ScanResults({ kind }: { kind?: BluetoothDeviceKind }): ReactElem
       <SearchingCard
         isSearching={state !== 'finished'}
         hint={hint}
-        onSearchAgain={isPairing ? undefined : searchAgain.onPress}
+        canSearchAgain={state === 'finished' && !isPairing}
+        onSearchAgain={searchAgain.onPress}
       />
       {groups.map((group) => (
         <Column key={group.kind} gap="sm" role="group" aria-label={group.title}>

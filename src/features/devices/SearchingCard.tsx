@@ -37,13 +37,15 @@ function Ripple(): ReactElement {
 interface SearchingCardProps {
   isSearching: boolean;
   hint: string;
-  /** Omitted while a new search must not start. */
-  onSearchAgain?: () => void;
+  canSearchAgain: boolean;
+  onSearchAgain: () => void;
 }
 
+/** Its height is the same in both states, so that the rows below never move under a finger. */
 export function SearchingCard({
   isSearching,
   hint,
+  canSearchAgain,
   onSearchAgain,
 }: SearchingCardProps): ReactElement {
   const styles = useStyles();
@@ -57,17 +59,16 @@ export function SearchingCard({
           </View>
         </View>
         <Column gap="xxs" flex={1} aria-live="polite">
-          <Text variant="bodyStrong">{isSearching ? 'Searching nearby…' : 'Found nearby'}</Text>
-          <Text variant="caption">{isSearching ? hint : 'Tap a device to pair it.'}</Text>
+          <Text variant="bodyStrong">{isSearching ? 'Searching nearby…' : 'Choose a device'}</Text>
+          <Text variant="caption">{hint}</Text>
         </Column>
-        {!isSearching && onSearchAgain && (
-          <IconButton
-            icon={RotateCw}
-            label="Search again"
-            variant="plain"
-            onPress={onSearchAgain}
-          />
-        )}
+        <IconButton
+          icon={RotateCw}
+          label="Search again"
+          variant="plain"
+          disabled={!canSearchAgain}
+          onPress={onSearchAgain}
+        />
       </Row>
     </Card>
   );

@@ -1,9 +1,9 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { useAccount } from '@/features/account/AccountContext';
 import type { Advertisement } from '@/services/bluetoothCentral';
-import { useServices } from '@/services/ServicesContext';
 
 import type { PairingFailure } from './identifyDevice';
 
@@ -20,7 +20,6 @@ interface Pairing {
 /** Pairs a device and then closes the screen, unless the member has left it already. */
 export function usePairing(): Pairing {
   const { devices } = useAccount();
-  const { snackbar } = useServices();
   const navigation = useNavigation();
   const [attempt, setAttempt] = useState<PairingAttempt | null>(null);
 
@@ -31,7 +30,7 @@ export function usePairing(): Pairing {
     devices.scanner.stopScan();
     const result = await devices.pairDevice(advertisement).catch(() => 'storageFailure' as const);
     if (typeof result === 'string') return setAttempt({ bleId, status: result });
-    snackbar.show({ text: `${result.name} is paired` });
+    void notificationAsync(NotificationFeedbackType.Success);
     if (navigation.isFocused()) navigation.goBack();
   }
 

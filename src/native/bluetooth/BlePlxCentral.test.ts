@@ -3,9 +3,9 @@ import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { CharacteristicUuid, ServiceUuid } from '@/bluetooth/uuids';
 import { createRootStorage } from '@/storage/JsonStorage';
 
+import { BlePlxCentral } from './BlePlxCentral';
 import { FakeBleManager } from '../../../test/FakeBleManager';
 import { MemoryStorage } from '../../../test/MemoryStorage';
-import { BlePlxCentral } from './BlePlxCentral';
 
 jest.mock('react-native-ble-plx', () => ({
   ...jest.requireActual('react-native-ble-plx/src/TypeDefinition'),
@@ -72,6 +72,11 @@ describe('state', () => {
     answerPrompt(answer);
     expect((await launchCentral()).getState()).toBe(expectedState);
     expect((await launchCentral({ requestsPermission: false })).getState()).toBe(expectedState);
+  });
+
+  test('a full disk does not prevent the request', async () => {
+    storage = createRootStorage(Object.assign(new MemoryStorage(), { isFailingWrites: true }));
+    expect((await launchCentral()).getState()).toBe('on');
   });
 
   test('follows the radio', async () => {

@@ -67,6 +67,7 @@ export class BlePlxCentral implements BluetoothCentral {
   /** Created on demand, because iOS shows its permission prompt when the manager is created. */
   private manager: BleManager | null = null;
   private isMonitoringState = false;
+  private wasPermissionRequested = false;
 
   constructor(
     private readonly storage: JsonStorage,
@@ -91,7 +92,9 @@ export class BlePlxCentral implements BluetoothCentral {
     if (Platform.OS === 'android') {
       await PermissionsAndroid.requestMultiple(listAndroidPermissions());
     }
-    await this.storage.write(PERMISSION_REQUESTED_KEY, true);
+    this.wasPermissionRequested = true;
+    // If the write fails, the next launch offers the request again.
+    await this.storage.write(PERMISSION_REQUESTED_KEY, true).catch(() => undefined);
     await this.refreshState();
   }
 
@@ -128,11 +131,14 @@ export class BlePlxCentral implements BluetoothCentral {
   }
 
   private async refreshState(): Promise<void> {
-    const wasRequested = (await this.storage.read<boolean>(PERMISSION_REQUESTED_KEY)) ?? false;
+    const wasRequested =
+      (await this.storage.read<boolean>(PERMISSION_REQUESTED_KEY)) ?? this.wasPermissionRequested;
     // On iOS the manager itself reports a refusal, as the Unauthorized state.
     const canCreateManager =
       Platform.OS === 'android' ? await checkAndroidPermissions() : wasRequested;
     if (canCreateManager) this.getManager();
-    else this.store.setState(wasRequested ? 'permissionDenied' : 'permissionNotRequested');
+    else if (!this.manager) {
+      this.store.setState(wasRequested ? 'permissionDenied' : 'permissionNotRequested');
+    }
   }
 }
