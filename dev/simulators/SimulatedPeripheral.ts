@@ -2,7 +2,7 @@ import { CharacteristicUuid } from '@/bluetooth/uuids';
 import type { Advertisement, GattLink } from '@/services/bluetoothCentral';
 import type { Cancel, Clock } from '@/services/clock';
 
-export interface SimulatedCharacteristic {
+interface SimulatedCharacteristic {
   read?: () => number[];
   write?: (bytes: Uint8Array) => void;
 }

@@ -12,7 +12,7 @@ export const ResultCode = {
   notPermitted: 5,
 } as const;
 
-export interface ControlPointResponse {
+interface ControlPointResponse {
   resultCode: number;
   parameters: Uint8Array;
 }

@@ -10,7 +10,7 @@ export const SCAN_DURATION_MS = 30_000;
 const SCAN_START_LIMIT = 5;
 const SCAN_START_WINDOW_MS = 31_000;
 
-export interface ScanStatus {
+interface ScanStatus {
   state: 'idle' | 'scanning' | 'finished' | ScanFailure;
   /** In order of discovery, so that rows do not move under a finger. */
   advertisements: Advertisement[];

@@ -15,7 +15,7 @@ const GROUP_TITLES: Record<AdvertisedKind, string> = {
   unsupported: 'Not supported',
 };
 
-export interface ScanGroup {
+interface ScanGroup {
   kind: AdvertisedKind;
   title: string;
   advertisements: Advertisement[];

@@ -1,7 +1,7 @@
 const MAX_HEADING_LENGTH = 60;
 const FINAL_PUNCTUATION_PATTERN = /[.,:;!?…]["'”’)]*$/;
 
-export interface ManualSection {
+interface ManualSection {
   /** Null for text that precedes the first heading. */
   heading: string | null;
   paragraphs: string[];
