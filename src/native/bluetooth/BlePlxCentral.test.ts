@@ -14,7 +14,7 @@ jest.mock('react-native-ble-plx', () => ({
 }));
 
 const isAndroid = Platform.OS === 'android';
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 let storage;
 let isGranted;
