@@ -13,7 +13,7 @@ import { getCalorieNote, listTotals } from './workoutTotals';
 
 const HEADLINE_COUNT = 2;
 /** Window width, in units of the font scale, below which three totals do not fit side by side. */
-const MIN_THREE_COLUMN_WIDTH = 350;
+const MIN_THREE_COLUMN_WIDTH = 375;
 
 export function TotalsCard({ workout }: { workout: WorkoutSession }): ReactElement {
   const styles = useStyles();
@@ -42,6 +42,6 @@ export function TotalsCard({ workout }: { workout: WorkoutSession }): ReactEleme
 const useStyles = createStyleHook(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   // A total that outgrows its column wraps instead of being cut off.
-  half: { minWidth: '50%', paddingRight: spacing.xs },
+  half: { minWidth: '50%', paddingRight: spacing.lg },
   third: { minWidth: '33.3%', paddingRight: spacing.xxs },
 }));
