@@ -4,7 +4,7 @@ import { convertToMeters } from '@/units/conversions';
 import { EQUIPMENT_TERMS } from '@/units/equipment';
 
 /** A target is a whole number of steps, from 1 to `maxStepCount`. */
-export interface TargetScale {
+interface TargetScale {
   step: number;
   defaultStepCount: number;
   maxStepCount: number;

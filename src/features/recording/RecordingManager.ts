@@ -14,7 +14,7 @@ import { WorkoutRecorder } from './recorder/WorkoutRecorder';
 import { WorkoutClock } from './WorkoutClock';
 import type { WorkoutSetup } from './workoutSetup';
 
-export interface RecordingDependencies {
+interface RecordingDependencies {
   backgroundExecution: BackgroundExecution;
   clock: Clock;
   devices: DeviceProvider;

@@ -31,7 +31,7 @@ export interface StrengthState {
   restStartedAtMs: number | null;
 }
 
-export const DEFAULT_EXERCISE = 'Goblet squat';
+const DEFAULT_EXERCISE = 'Goblet squat';
 const SET_TIMEOUT_MS = 15_000;
 
 function validateSet({ exercise, reps, loadKg }: StrengthSet): void {

@@ -1,5 +1,5 @@
 /** The largest plausible step is `base + perSecond * seconds` since the counter last changed. */
-export interface StepLimit {
+interface StepLimit {
   base: number;
   perSecond: number;
 }
