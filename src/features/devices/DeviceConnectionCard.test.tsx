@@ -5,12 +5,12 @@ import { DISCONNECT_DELAY_MS } from '@/bluetooth/DeviceConnection';
 import { AccountContext } from '@/features/account/AccountContext';
 import { ServicesContext } from '@/services/ServicesContext';
 
+import { DeviceConnectionCard } from './DeviceConnectionCard';
+import { useDeviceConnection } from './useDeviceConnection';
 import { createTestServices } from '../../../test/createTestServices';
 import { pairDevice } from '../../../test/devices';
 import { openTestAccount } from '../../../test/openTestAccount';
 import { advanceTime } from '../../../test/renderApp';
-import { DeviceConnectionCard } from './DeviceConnectionCard';
-import { useDeviceConnection } from './useDeviceConnection';
 
 function BikeScreen() {
   return <DeviceConnectionCard connection={useDeviceConnection('bike')} />;
