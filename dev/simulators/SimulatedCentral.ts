@@ -1,4 +1,3 @@
-
 import { ServiceUuid } from '@/bluetooth/uuids';
 import type {
   BluetoothCentral,
