@@ -28,7 +28,7 @@ interface SyncOptions<Item> {
 
 /** Each call is awaited, so an observer can store its own state before the caller continues. */
 export interface TimelineObserver<Item> {
-  /** A record was created on this phone. A save that is repeated after a crash calls it again. */
+  /** A record is being added on this phone. A save that is repeated after a crash calls it again. */
   onSaved?(item: Item): Promise<void>;
   /** Records arrived from the server. They can include ones that this phone already has. */
   onRestored?(items: Item[]): Promise<void>;
@@ -74,11 +74,10 @@ export class SyncedTimeline<
     this.observers.push(observer);
   }
 
-  /** The upload is stored first: after a crash in between, the server restores the record. */
+  /** The upload is stored first, and serves as the write-ahead log for the remaining steps. */
   async add(item: Item): Promise<void> {
     await this.uploads.enqueue(item.id, item);
-    await this.put([item]);
-    for (const observer of this.observers) await observer.onSaved?.(item);
+    await this.addToPhone(item);
   }
 
   async remove(item: Item): Promise<void> {
@@ -90,6 +89,7 @@ export class SyncedTimeline<
   refresh(): Promise<void> {
     return this.runRefresh(async () => {
       try {
+        await this.completeInterruptedWrites();
         await this.pullChanges();
         this.restoreStore.setState({ isRestored: true, error: null });
       } catch (error) {
@@ -107,6 +107,23 @@ export class SyncedTimeline<
       for (const observer of this.observers) await observer.onRemoving?.(item);
     }
     await this.erase(items);
+  }
+
+  /** The record is written last, so that its presence proves that every observer has seen it. */
+  private async addToPhone(item: Item): Promise<void> {
+    for (const observer of this.observers) await observer.onSaved?.(item);
+    await this.put([item]);
+  }
+
+  /** Finishes each `add` and `remove` that was interrupted after its upload was stored. */
+  private async completeInterruptedWrites(): Promise<void> {
+    const operations = this.uploads.listPending();
+    const storedItems = await this.getMany(operations.map(({ recordId }) => recordId));
+    for (const { recordId, payload } of operations) {
+      const storedItem = storedItems.find((item) => item.id === recordId);
+      if (payload && !storedItem) await this.addToPhone(payload);
+      if (!payload && storedItem) await this.removeFromPhone([storedItem]);
+    }
   }
 
   private async pullChanges(): Promise<void> {

@@ -24,6 +24,7 @@ export interface UploadChannel<Payload> {
   enqueue(recordId: string, payload: Payload): Promise<void>;
   /** True until the server has accepted the record's latest operation. */
   hasPending(recordId: string): boolean;
+  listPending(): { recordId: string; payload: Payload }[];
 }
 
 interface UploadQueueState {
@@ -69,6 +70,10 @@ export class UploadQueue {
         void this.flush();
       },
       hasPending: (recordId) => this.getOperations().some(({ id }) => id === `${kind}:${recordId}`),
+      listPending: () =>
+        this.getOperations()
+          .filter((operation) => operation.kind === kind)
+          .map(({ recordId, payload }) => ({ recordId, payload: payload as Payload })),
     };
   }
 
