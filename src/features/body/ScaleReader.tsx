@@ -14,7 +14,7 @@ import { ScaleDial } from './ScaleDial';
 
 const INSTRUCTIONS = {
   connecting: { title: 'Looking for your scale', message: 'Tap it with your foot to wake it.' },
-  waiting: { title: 'Step on', message: 'Bare feet let it measure body fat and muscle too.' },
+  waiting: { title: 'Step on', message: 'Bare feet give the fullest reading.' },
   measuring: { title: 'Hold still', message: 'Your weight is settling.' },
   outOfRange: {
     title: 'That reading looks wrong',

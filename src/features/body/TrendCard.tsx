@@ -60,6 +60,7 @@ export function TrendCard({
         maxGapX={MAX_GAP_MS}
         minYSpan={metric.minSpan}
         formatX={(dayMs) => formatShortDate(dayMs, nowMs)}
+        formatXTick={(dayMs) => formatShortDate(dayMs, rangeDays < MAX_RANGE_DAYS ? dayMs : nowMs)}
         formatY={(value) => joinQuantity(metric.formatValue(value))}
         formatYTick={metric.formatTick}
         emptyMessage="No readings in this period"

@@ -40,7 +40,7 @@ export function getBodyMetric(name: BodyMetricName, weightUnit: WeightUnit): Bod
       name,
       label,
       getValue: (record) => record[field],
-      formatValue: (value) => formatNumber(value, unit, 1),
+      formatValue: (value) => formatNumber(value, value === null ? undefined : unit, 1),
       formatTick: String,
       describeChange: (change) => describeChange(change, unit, 1),
       minSpan: 2,

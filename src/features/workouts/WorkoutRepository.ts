@@ -6,8 +6,6 @@ import type { UploadQueue } from '@/sync/UploadQueue';
 
 import { SampleStorage } from './SampleStorage';
 
-export const WORKOUT_UPLOAD_KIND = 'workout';
-
 const CACHED_SAMPLES_WORKOUT_COUNT = 20;
 /** Lets a workout of several hours upload over a 200 kbit/s link. */
 const UPLOAD_TIMEOUT_MS_PER_SAMPLE = 3;
@@ -27,7 +25,7 @@ export class WorkoutRepository extends SyncedTimeline<WorkoutSession, WorkoutObs
     uploadQueue: UploadQueue,
   ) {
     super({
-      kind: WORKOUT_UPLOAD_KIND,
+      kind: 'workout',
       storage,
       uploadQueue,
       getTimeMs: (workout) => Date.parse(workout.startedAt),
