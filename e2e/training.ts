@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import type { WorkoutSession } from '@/api/types';
 import { addDays, getTrainingDate } from '@/features/plans/trainingDate';
 
-import { createSamples, createWorkout } from '../test/factories';
 import type { Member, Phone } from './Phone';
+import { createSamples, createWorkout } from '../test/factories';
 
 const DAY_MS = 86_400_000;
 
@@ -27,7 +26,10 @@ export async function openClass(phone: Phone, title: string): Promise<void> {
   const card = phone.page.getByRole('button', { name: new RegExp(`^${title}`) });
   // The list is virtualised, so a card further down exists only after a scroll.
   await expect(async () => {
-    await phone.page.getByRole('button', { name: / min · / }).last().scrollIntoViewIfNeeded();
+    await phone.page
+      .getByRole('button', { name: / min · / })
+      .last()
+      .scrollIntoViewIfNeeded();
     await expect(card).toBeVisible({ timeout: 500 });
   }).toPass();
   await card.click();
@@ -61,6 +63,10 @@ export async function seedEnrollment(
       planDayNumber,
       startedAt: new Date(time.getTime() - ageMs).toISOString(),
     });
-    await api.post('/sessions', { body: { ...workout, samples: createSamples(1_200) } });
+    const samples = createSamples(1_200).map((sample) => ({
+      ...sample,
+      power: Math.round(170 + sample.t / 30 + 50 * Math.tanh(3 * Math.sin(sample.t / 50))),
+    }));
+    await api.post('/sessions', { body: { ...workout, samples } });
   }
 }

@@ -1,19 +1,25 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { ListScreen } from '@/components/ListScreen';
 import { StateView } from '@/components/StateView';
+import { useAccount } from '@/features/account/AccountContext';
 
 import { CatalogueFallback, OfflineBanner } from './CatalogueStates';
 import { ClassCard } from './ClassCard';
 import { ClassFilterBar } from './ClassFilterBar';
-import { filterClasses, type FilterSelection } from './classFilters';
+import { filterClasses, sortByEquipment, type FilterSelection } from './classFilters';
 import { useClasses } from './useCatalogue';
 
 export function ClassList({ header }: { header: ReactElement }): ReactElement {
   const query = useClasses();
   const [selection, setSelection] = useState<FilterSelection>({});
-  const classes = query.data ?? [];
+  const devices = useStore(useAccount().devices.store, (state) => state.devices);
+  const classes = sortByEquipment(
+    query.data ?? [],
+    devices.map(({ kind }) => kind),
+  );
 
   function renderEmptyState(): ReactElement {
     if (!query.data) return <CatalogueFallback query={query} noun="classes" />;

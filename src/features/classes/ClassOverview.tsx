@@ -29,7 +29,7 @@ export function ClassOverview({ classItem }: { classItem: ClassItem }): ReactEle
     Resistance: formatRange(resistances, '%'),
     Exercises: exercises.length > 0 && String(new Set(exercises).size),
     Sets: exercises.length > 0 && String(exercises.length),
-    Reps: formatRange(segments.map(({ targetReps }) => targetReps)),
+    'Reps per set': formatRange(segments.map(({ targetReps }) => targetReps)),
   };
   return (
     <Card tint={equipment}>

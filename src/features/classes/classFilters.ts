@@ -1,4 +1,4 @@
-import type { ClassItem } from '@/api/types';
+import type { ClassItem, DeviceKind } from '@/api/types';
 import { DEVICE_KIND_NAMES, EQUIPMENT_KINDS } from '@/units/equipment';
 
 import { LEVEL_NAMES } from './classLabels';
@@ -40,6 +40,14 @@ export const FILTER_OPTIONS: Record<FilterName, FilterOption[]> = {
     isMatch: ({ level }) => level === index + 1,
   })),
 };
+
+/** Moves the classes for `deviceKinds` to the front, and otherwise keeps the order. */
+export function sortByEquipment(classes: ClassItem[], deviceKinds: DeviceKind[]): ClassItem[] {
+  return [
+    ...classes.filter(({ equipment }) => deviceKinds.includes(equipment)),
+    ...classes.filter(({ equipment }) => !deviceKinds.includes(equipment)),
+  ];
+}
 
 export function filterClasses(classes: ClassItem[], selection: FilterSelection): ClassItem[] {
   return classes.filter((classItem) =>

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Sample, WorkoutSession } from '@/api/types';
 import { SegmentProfile } from '@/components/charts/SegmentProfile';
@@ -15,6 +16,7 @@ import { formatCount, formatDistance } from '@/units/quantities';
 import { HomeTile } from './HomeTile';
 
 const CHART_HEIGHT = 40;
+const MAX_BAR_WIDTH = 20;
 const TREND_POINT_COUNT = 40;
 const TREND_FIELDS = ['power', 'speed', 'cadence', 'hr'] as const;
 
@@ -38,7 +40,11 @@ export function LastWorkoutTile({ workout }: { workout: WorkoutSession }): React
 function SetBars({ workout: { strengthSets } }: { workout: WorkoutSession }): ReactElement {
   const maxReps = Math.max(...strengthSets.map(({ reps }) => reps));
   const bars = strengthSets.map(({ reps }) => ({ durationSec: 1, intensity: reps / maxReps }));
-  return <SegmentProfile segments={bars} tone="dumbbell" height={CHART_HEIGHT} />;
+  return (
+    <View style={{ maxWidth: bars.length * MAX_BAR_WIDTH }}>
+      <SegmentProfile segments={bars} tone="dumbbell" height={CHART_HEIGHT} />
+    </View>
+  );
 }
 
 /** Averages the first field that the workout recorded into at most `TREND_POINT_COUNT` points. */

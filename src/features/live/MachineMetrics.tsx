@@ -51,7 +51,7 @@ export function MachineMetrics({
           {cadenceDetail ?? (!isCompact && <Trend field="cadence" tone="cadence" />)}
         </Card>
       </Row>
-      <Card style={[styles.growing, styles.grid, padding]}>
+      <Card style={[styles.growing, styles.grid, padding, density === 'dense' && styles.denseGrid]}>
         {(density === 'dense' ? [cellNames] : [cellNames.slice(0, 2), cellNames.slice(2)]).map(
           (names) => (
             <Row key={names[0]} gap={density === 'dense' ? 'xs' : 'md'} justify="space-between">
@@ -60,6 +60,7 @@ export function MachineMetrics({
                   key={name}
                   name={name}
                   size={cellSize}
+                  hasShortLabel={density === 'dense'}
                   style={density === 'dense' ? styles.denseCell : styles.cell}
                 />
               ))}
@@ -88,6 +89,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
   tile: { flex: 1, gap: 0, justifyContent: 'space-between' },
   grid: { gap: 0, justifyContent: 'space-around' },
   cell: { flex: 1 },
+  denseGrid: { paddingHorizontal: spacing.md },
   denseCell: { flexShrink: 1 },
   regular: { paddingVertical: spacing.md },
   compact: { paddingVertical: spacing.sm, justifyContent: 'space-evenly' },

@@ -22,11 +22,12 @@ export function DayMarker({ day }: { day: PlanViewDay | undefined }): ReactEleme
     );
   }
   const { status, setup } = day;
+  const isPending = status === 'open' || status === 'upcoming';
   const equipmentIcon = EQUIPMENT_ICONS[setup.equipment];
   const icons = { done: Check, missed: X, open: equipmentIcon, upcoming: equipmentIcon };
   return (
     <View style={[styles.marker, styles[status]]}>
-      <Icon icon={icons[status]} tone={TONES[status]} />
+      <Icon icon={icons[status]} tone={TONES[status]} size={isPending ? 'iconLarge' : 'icon'} />
     </View>
   );
 }
@@ -35,7 +36,7 @@ const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
   marker: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: sizes.touchTarget - spacing.xs - spacing.xxs,
+    width: sizes.touchTarget - spacing.xs,
     aspectRatio: 1,
     borderRadius: radii.pill,
   },

@@ -29,9 +29,11 @@ export function JoinButton({ plan }: { plan: Plan }): ReactElement {
 
   return (
     <>
-      <Text variant="caption" align="center">
-        Starts tomorrow. You can leave at any time.
-      </Text>
+      {!isRepeat && (
+        <Text variant="caption" align="center">
+          Starts tomorrow. You can leave at any time.
+        </Text>
+      )}
       <Button
         label={isRepeat ? 'Join again' : 'Join'}
         onPress={enrollment?.state === 'active' ? () => setIsConfirming(true) : joinPlan}

@@ -7,6 +7,7 @@ import { Metric } from '@/components/Metric';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/features/account/AccountContext';
+import { spacing } from '@/theme/tokens';
 import { formatDistance, formatDuration, formatNumber } from '@/units/quantities';
 
 import { countDays } from './planSchedule';
@@ -43,7 +44,7 @@ export function PlanCompletionCard({ plan, onPress }: PlanCompletionCardProps): 
         </Column>
       </Row>
       {doneCount > 0 && (
-        <Row justify="space-between" wrap>
+        <Row wrap style={{ columnGap: spacing.xxxl }}>
           {Object.entries(totals).map(
             ([label, value]) => value && <Metric key={label} label={label} value={value} />,
           )}

@@ -21,8 +21,8 @@ import { ClassResistance } from './ClassResistance';
 import { ClassStrengthPanel } from './ClassStrengthPanel';
 import { SegmentStatus } from './SegmentStatus';
 
-const SIDE_WIDTHS = { machine: 236, strength: 290 };
-const PROFILE_HEIGHTS = { besideVideo: 20, alone: 88 };
+const SIDE_WIDTHS = { machine: 272, strength: 290 };
+const PROFILE_HEIGHTS = { besideVideo: 20, alone: 120 };
 
 export interface ClassLayoutProps {
   workoutClass: WorkoutClass;
@@ -51,7 +51,7 @@ export function LandscapeLayout(props: ClassLayoutProps): ReactElement {
           <ClassVideoFrame player={player} hasControls={false} style={styles.fill} />
         ) : (
           <Card style={styles.stage}>
-            <LiveClock size="large" accessory={<SegmentStatus layout="block" />} />
+            <LiveClock size="huge" accessory={<SegmentStatus layout="block" />} />
             <ClassProgress workoutClass={workoutClass} height={PROFILE_HEIGHTS.alone} />
           </Card>
         )}

@@ -40,13 +40,17 @@ function PortraitLayout({
   controls,
 }: ClassLayoutProps): ReactElement {
   const isStrength = useLiveWorkout(({ setup }) => setup.equipment === 'dumbbell');
-  const isDense = useIsCompact() || player !== null;
+  const isCompact = useIsCompact();
+  const isDense = isCompact || player !== null;
+  const hasSegmentLine = isStrength && !isDense;
+  // With a video in a short window, a pinned control would hide the metrics.
+  const isResistancePinned = !isStrength && !(isCompact && player);
   const profileHeight = PROFILE_HEIGHTS[isDense || isStrength ? 'compact' : 'regular'];
   return (
     <Screen
       footer={
         <>
-          {!isStrength && <ClassResistance />}
+          {isResistancePinned && <ClassResistance />}
           {controls}
         </>
       }
@@ -58,12 +62,12 @@ function PortraitLayout({
       )}
       <LiveClock
         size={isDense ? 'large' : 'huge'}
-        accessory={isStrength ? <StrengthTotals /> : <SegmentStatus layout="block" />}
+        accessory={hasSegmentLine ? <StrengthTotals /> : <SegmentStatus layout="block" />}
       />
       <ClassProgress workoutClass={workoutClass} height={profileHeight} />
       {isStrength ? (
         <>
-          <SegmentStatus layout="line" />
+          {hasSegmentLine && <SegmentStatus layout="line" />}
           <ClassStrengthPanel workoutClass={workoutClass} />
         </>
       ) : (
@@ -72,6 +76,7 @@ function PortraitLayout({
             density={isDense ? 'dense' : 'medium'}
             cadenceDetail={<CadenceTarget />}
           />
+          {!isResistancePinned && <ClassResistance />}
         </>
       )}
     </Screen>

@@ -14,12 +14,13 @@ const COMPLETE_TEXT = 'Class complete';
 
 /** `block` sits beside the clock; `line` spans its parent. */
 export function SegmentStatus({ layout }: { layout: 'block' | 'line' }): ReactElement {
-  const { name, countdown, detail } = useLiveWorkout((workout) => {
+  const { name, exercise, countdown, detail } = useLiveWorkout((workout) => {
     const position = findLivePosition(workout);
     if (!position) return { name: COMPLETE_TEXT, detail: 'End when you’re ready' };
     const { current, next, remainingSec } = position;
     return {
-      name: getSegmentName(current),
+      name: current.title,
+      exercise: current.exercise,
       countdown: formatClock(remainingSec),
       detail: next
         ? `Next: ${getSegmentName(next)} ${formatClock(next.durationSec)}`
@@ -28,7 +29,7 @@ export function SegmentStatus({ layout }: { layout: 'block' | 'line' }): ReactEl
   });
   const align = layout === 'block' ? 'right' : 'left';
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(name), [name]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(exercise ?? name), [exercise, name]);
 
   const nameText = (
     <Text

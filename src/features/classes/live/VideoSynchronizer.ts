@@ -20,7 +20,9 @@ export class VideoSynchronizer {
     }
     if (player.status !== 'readyToPlay') return true;
     const hasDrifted = Math.abs(player.currentTime - elapsedSec) > MAX_DRIFT_SEC;
-    if (hasDrifted && elapsedSec - this.lastSeekSec >= MIN_SEEK_INTERVAL_SEC) {
+    const hasRestarted = player.currentTime < this.lastSeekSec - MAX_DRIFT_SEC;
+    const canSeek = hasRestarted || elapsedSec - this.lastSeekSec >= MIN_SEEK_INTERVAL_SEC;
+    if (hasDrifted && canSeek) {
       this.lastSeekSec = elapsedSec;
       player.currentTime = elapsedSec;
     }

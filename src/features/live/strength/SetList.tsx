@@ -93,13 +93,23 @@ export function SetList({ sets, unit }: SetListProps): ReactElement | null {
   );
 }
 
+/** A class times its own rests, so there the row only confirms the set. */
 function RestRow({ onUndo }: { onUndo: () => void }): ReactElement {
   const restSec = useLiveWorkout((workout) => workout.restSec ?? 0);
+  const isClass = useLiveWorkout(({ setup }) => setup.workoutClass !== undefined);
   return (
     <Row style={{ minHeight: sizes.row }}>
-      <Icon icon={Timer} tone="accent" />
-      <Text>Rest</Text>
-      <Metric value={formatClock(restSec)} tone="accent" style={{ flex: 1 }} />
+      {isClass ? (
+        <Text tone="textSecondary" style={{ flex: 1 }}>
+          Set logged
+        </Text>
+      ) : (
+        <>
+          <Icon icon={Timer} tone="accent" />
+          <Text>Rest</Text>
+          <Metric value={formatClock(restSec)} tone="accent" style={{ flex: 1 }} />
+        </>
+      )}
       <Button label="Undo" accessibilityLabel="Undo last set" variant="text" onPress={onUndo} />
     </Row>
   );
