@@ -123,7 +123,7 @@ export class SimulatedScale extends SimulatedPeripheral {
         ...encodeValue(bodyFatPct * 10),
         ...encodeValue(value),
       ]);
-    const musclePct = leanFraction * 94;
+    const musclePct = leanFraction * 54;
     const waterKg = leanFraction * 0.72 * weightKg;
     sendPacket(0x1010, musclePct * 10);
     sendPacket(0x1100, waterKg * 200);
