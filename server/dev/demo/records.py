@@ -130,7 +130,7 @@ def generate_body_record(
         measured_at=measured_at,
         weight_kg=weight_kg,
         body_fat_pct=round(26.5 - 6 * progress + random.gauss(0, 0.18), 1),
-        muscle_kg=round(57.2 + 1.4 * progress + random.gauss(0, 0.12), 1),
+        muscle_kg=round(32.4 + 0.8 * progress + random.gauss(0, 0.08), 1),
         water_pct=round(52.6 + 4 * progress + random.gauss(0, 0.25), 1),
         bmi=round(weight_kg / (height_cm / 100) ** 2, 1),
         source=BodySource.SCALE,

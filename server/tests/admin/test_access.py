@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -121,7 +121,7 @@ def test_pages_allow_no_inline_or_foreign_code(editor):
     assert sources == {"'self'", "'none'"}
 
 
-@pytest.mark.parametrize("path", ["/missing", "/classes/7", f"/plans/{uuid4()}"])
+@pytest.mark.parametrize("path", ["/missing", "/classes/7", f"/plans/{UUID(int=0)}"])
 def test_an_unknown_address_gets_an_error_page(editor, path):
     page = editor.open(path)
 
