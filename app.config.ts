@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.homestretch';
+/** Without it, TVs run Google's default receiver, which only plays video. */
+const castReceiverAppId = process.env.CAST_RECEIVER_APP_ID?.trim().toUpperCase() || undefined;
 
 const config: ExpoConfig = {
   name: 'Homestretch',
@@ -14,8 +16,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
-    // Class cues also sound while the screen is locked.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      // Class cues also sound while the screen is locked.
+      UIBackgroundModes: ['audio'],
+      NSLocalNetworkUsageDescription:
+        'Homestretch looks for your TV on your Wi-Fi, so you can follow your workout on it.',
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -64,7 +70,16 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0A6CE0' }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          minSdkVersion: 26,
+          extraProguardRules:
+            '-keep class com.reactnative.googlecast.GoogleCastOptionsProvider { *; }',
+        },
+      },
+    ],
     ['react-native-notify-kit', { android: { foregroundService: { types: ['connectedDevice'] } } }],
     './plugins/withAsyncStorageSize',
     [
@@ -86,12 +101,26 @@ const config: ExpoConfig = {
           'Homestretch does not read your Health data. It only adds what you record in the app.',
       },
     ],
+    [
+      'react-native-google-cast',
+      {
+        receiverAppId: castReceiverAppId,
+        androidPlayServicesCastFrameworkVersion: '22.2.0',
+        // Declares the activity that the library's Android options refer to.
+        expandedController: true,
+        // The search, and so the local-network prompt, starts when the app's Cast sheet opens.
+        iosDisableDiscoveryAutostart: true,
+        iosStartDiscoveryAfterFirstTapOnCastButton: false,
+        iosSuspendSessionsWhenBackgrounded: false,
+      },
+    ],
     'react-native-health-connect',
     './plugins/withHealthRationale',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: {
     apiBaseUrl: process.env.API_BASE_URL,
+    castReceiverAppId,
     googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
   },
 };

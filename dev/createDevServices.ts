@@ -22,10 +22,12 @@ import { PreviewShareSheet } from './standIns/PreviewShareSheet';
 import { FakeAuthenticator } from '../test/FakeAuthenticator';
 import { FakeReminderScheduler } from '../test/FakeReminderScheduler';
 import { FakePushGateway } from './standIns/FakePushGateway';
+import { WindowCastGateway } from './standIns/WindowCastGateway';
 
 export interface DevServices extends Services {
   authenticator: FakeAuthenticator;
   bluetooth: SimulatedCentral;
+  cast: WindowCastGateway;
   clock: AdjustableClock;
   healthStore: FakeHealthStore;
   network: SimulatedNetwork;
@@ -53,13 +55,15 @@ export async function createDevServices(): Promise<DevServices> {
   network.setOnline(!settings.isOffline);
   network.store.subscribe(({ isOnline }) => saveSettings({ isOffline: !isOnline }));
   const snackbar = new FakeSnackbar();
+  const apiBaseUrl = settings.apiBaseUrl ?? getDefaultApiBaseUrl();
 
   return {
-    apiBaseUrl: settings.apiBaseUrl ?? getDefaultApiBaseUrl(),
+    apiBaseUrl,
     appState: systemAppState,
     backgroundExecution: new FakeBackgroundExecution(),
     authenticator: new FakeAuthenticator(),
     bluetooth: new SimulatedCentral(clock),
+    cast: new WindowCastGateway(clock, apiBaseUrl),
     clock,
     cuePlayer: createCuePlayer(),
     generateId: randomUUID,

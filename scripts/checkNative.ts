@@ -4,6 +4,9 @@ import { readdirSync } from 'node:fs';
 
 import { OFFLINE_EXPO_ENV } from './serverCommand';
 
+// Read by app.config.ts and by cast.check.ts.
+process.env.CAST_RECEIVER_APP_ID = 'A1B2C3D4';
+
 function runExpo(...args: string[]): void {
   const env = { API_BASE_URL: 'https://api.example.com', ...process.env, ...OFFLINE_EXPO_ENV };
   execFileSync('npx', ['expo', ...args], { env, stdio: ['ignore', 'ignore', 'inherit'] });

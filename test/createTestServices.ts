@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 import { InMemoryApi } from './api/InMemoryApi';
 import { FakeAppState } from './FakeAppState';
 import { FakeAuthenticator } from './FakeAuthenticator';
+import { FakeCastGateway } from './FakeCastGateway';
 import { FakeCuePlayer } from './FakeCuePlayer';
 import { FakeOrientation } from './FakeOrientation';
 import { FakeReminderScheduler } from './FakeReminderScheduler';
@@ -25,6 +26,7 @@ export interface TestServices extends Services {
   appState: FakeAppState;
   authenticator: FakeAuthenticator;
   bluetooth: SimulatedCentral;
+  cast: FakeCastGateway;
   cuePlayer: FakeCuePlayer;
   healthStore: FakeHealthStore;
   network: SimulatedNetwork;
@@ -49,6 +51,7 @@ export function createTestServices({
     backgroundExecution: new FakeBackgroundExecution(),
     authenticator: new FakeAuthenticator(),
     bluetooth: new SimulatedCentral(systemClock),
+    cast: new FakeCastGateway(systemClock),
     clock: systemClock,
     cuePlayer: new FakeCuePlayer(),
     generateId: randomUUID,

@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
 import { BluetoothSection } from './BluetoothSection';
+import { CastSection } from './CastSection';
 import { HealthSection } from './HealthSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
@@ -19,6 +20,7 @@ export function SimulatorPanel({ services }: { services: DevServices }): ReactEl
           <SignInSection services={services} />
           <PhoneSection services={services} />
           <BluetoothSection services={services} />
+          <CastSection services={services} />
           <HealthSection services={services} />
           <NotificationSection services={services} />
         </ScrollView>

@@ -3,6 +3,7 @@
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.cast import router as cast_router
 from dev.fakes import FakeIdentityVerifier, FakeMailer, extract_code
 from homestretch.app import create_app
 from homestretch.auth.schemas import AuthResult, Email
@@ -54,6 +55,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     mailer = FakeMailer()
     app = create_app(settings, SystemClock(), mailer, FakeIdentityVerifier())
     app.include_router(create_dev_router(mailer))
+    app.include_router(cast_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,

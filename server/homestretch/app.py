@@ -11,6 +11,7 @@ from homestretch.admin.cookies import ADMIN_PATH
 from homestretch.auth.identity import IdentityVerifier
 from homestretch.auth.router import router as auth_router
 from homestretch.body.router import router as body_router
+from homestretch.cast.receiver import RECEIVER_PATH, create_receiver_app
 from homestretch.classes.router import router as classes_router
 from homestretch.classes.videos import create_video_directory
 from homestretch.clock import Clock
@@ -87,5 +88,6 @@ def create_app(
     app = create_api()
     app.state.resources = Resources(settings, clock, mailer, identity_verifier)
     app.mount(ADMIN_PATH, create_admin_app(app.state.resources))
+    app.mount(RECEIVER_PATH, create_receiver_app())
     app.mount("/videos", StaticFiles(directory=create_video_directory(settings)))
     return app

@@ -12,6 +12,7 @@ import { createRootStorage } from '@/storage/JsonStorage';
 import { createBackgroundExecution } from './backgroundExecution';
 import { BlePlxCentral } from './bluetooth/BlePlxCentral';
 import { createCuePlayer } from './cuePlayer';
+import { GoogleCastGateway } from './GoogleCastGateway';
 import { createHealthStore } from './health/createHealthStore';
 import { nativeNetworkMonitor } from './network';
 import { nativeOrientation } from './orientation';
@@ -37,6 +38,7 @@ export function createNativeServices(): Services {
     authenticator: createAuthenticator(),
     backgroundExecution: createBackgroundExecution(),
     bluetooth: new BlePlxCentral(createRootStorage(AsyncStorage), systemAppState),
+    cast: new GoogleCastGateway(Boolean(Constants.expoConfig?.extra?.castReceiverAppId)),
     clock: systemClock,
     cuePlayer: createCuePlayer(),
     generateId: randomUUID,

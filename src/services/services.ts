@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import type { AppStateMonitor } from './appState';
 import type { BackgroundExecution } from './backgroundExecution';
 import type { BluetoothCentral } from './bluetoothCentral';
+import type { CastGateway } from './castGateway';
 import type { Clock } from './clock';
 import type { CuePlayer } from './cuePlayer';
 import type { HealthStore } from './healthStore';
@@ -25,6 +26,7 @@ export interface Services {
   authenticator: PlatformAuthenticator | null;
   backgroundExecution: BackgroundExecution;
   bluetooth: BluetoothCentral;
+  cast: CastGateway;
   clock: Clock;
   cuePlayer: CuePlayer;
   /** Returns a random UUID. */

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/api/ApiClient';
 import { QueryCache } from '@/api/queryCache';
 import type { BodyRecord, User } from '@/api/types';
 import { createBodyRecordTimeline } from '@/features/body/bodyRecords';
+import { CastController } from '@/features/cast/CastController';
 import { Catalogue } from '@/features/classes/Catalogue';
 import { AutoResistance } from '@/features/classes/live/AutoResistance';
 import { ClassGuide } from '@/features/classes/live/ClassGuide';
@@ -45,6 +46,7 @@ export interface Account extends AccountLifecycle {
   recommendation: DailyRecommendation;
   recording: RecordingManager;
   autoResistance: AutoResistance;
+  cast: CastController;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
 }
@@ -94,6 +96,7 @@ export async function createAccount(
   });
   const notifications = new NotificationManager(services, storage, api);
   const autoResistance = new AutoResistance(storage, recording);
+  const cast = new CastController(services, recording, profile);
 
   // Modules load in this order, so each can rely on those before it.
   const lifecycle = await startModules(services, uploadQueue, [
@@ -110,6 +113,7 @@ export async function createAccount(
     recommendation,
     autoResistance,
     new ClassGuide(recording, services.cuePlayer),
+    cast,
     // Last, because loading can save a recovered workout, which its observers must see.
     recording,
   ]);
@@ -135,6 +139,7 @@ export async function createAccount(
     recommendation,
     recording,
     autoResistance,
+    cast,
     waitUntilIdle: () => recording.waitUntilIdle(),
   };
 }

@@ -22,10 +22,10 @@ const MANUAL_PAUSE_TEXT = 'Resume on your phone when you’re ready.';
 function buildGuidance(workout: LiveWorkout, units: UnitPreferences): CastGuidance | null {
   const { equipment, target, workoutClass } = workout.setup;
   if (workoutClass) {
-    const { name, countdown, detail } = describeSegmentStatus(workout);
+    const { name, exercise, countdown, detail } = describeSegmentStatus(workout);
     const segment = findLivePosition(workout)?.current;
     const subtitle = segment && describeTargets(segment, equipment);
-    return { title: name, subtitle, countdown, detail, isComplete: !segment };
+    return { title: exercise ?? name, subtitle, countdown, detail, isComplete: !segment };
   }
   if (!target) return null;
   const { remainder, caption } = describeTargetStatus(target, workout.totals, units.distanceUnit);

@@ -1,15 +1,17 @@
 import { describeCadence, findLivePosition } from '@/features/classes/live/classTargets';
-import {
-  getMetricDisplay,
-  type MetricDisplay,
-  type MetricName,
-} from '@/features/live/liveMetrics';
+import { getMetricDisplay, type MetricDisplay, type MetricName } from '@/features/live/liveMetrics';
 import type { LiveWorkout } from '@/features/recording/liveWorkout';
 import { countReps } from '@/features/recording/recorder/buildWorkoutSession';
 import type { UnitPreferences } from '@/features/summary/workoutTotals';
 import type { CastMetric, CastWorkoutMessage } from '@/services/castMessage';
 import { EQUIPMENT_TERMS } from '@/units/equipment';
-import { formatClock, formatLoad, formatNumber, joinQuantity, MISSING_VALUE } from '@/units/quantities';
+import {
+  formatClock,
+  formatLoad,
+  formatNumber,
+  joinQuantity,
+  MISSING_VALUE,
+} from '@/units/quantities';
 
 type CastMetrics = Pick<CastWorkoutMessage, 'primaryMetrics' | 'secondaryMetrics'>;
 
@@ -30,7 +32,10 @@ export function listMachineMetrics(workout: LiveWorkout, units: UnitPreferences)
   const secondaryNames = ['heartRate', 'kcal', 'distance', usesPace ? 'power' : 'speed'] as const;
   const secondaryMetrics = secondaryNames.map(getMetric);
   if (resistanceLevel !== null) {
-    const [level] = formatNumber(resistanceLevel, resistanceRange ? `of ${resistanceRange.max}` : '');
+    const [level] = formatNumber(
+      resistanceLevel,
+      resistanceRange ? `of ${resistanceRange.max}` : '',
+    );
     secondaryMetrics.push(createCastMetric({ label: 'Resistance', tone: 'text', ...level }));
   }
   return {

@@ -6,6 +6,8 @@ import { useStore } from 'zustand';
 
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/features/account/AccountContext';
+import { CastButton } from '@/features/cast/CastButton';
+import { CastSheet } from '@/features/cast/CastSheet';
 import { LiveClass } from '@/features/classes/live/LiveClass';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 
@@ -34,6 +36,7 @@ function RunningWorkout(): ReactElement {
   const { recording } = useAccount();
   const { workoutClass } = useLiveWorkout(({ setup }) => setup);
   const [isEndRequested, setIsEndRequested] = useState(false);
+  const [isCastSheetOpen, setIsCastSheetOpen] = useState(false);
 
   function requestEnd(): void {
     recording.pause();
@@ -43,7 +46,10 @@ function RunningWorkout(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   usePreventRemove(true, requestEnd);
 
-  const slots = { header: <LiveHeader />, controls: <LiveControls onEnd={requestEnd} /> };
+  const slots = {
+    header: <LiveHeader action={<CastButton onPress={() => setIsCastSheetOpen(true)} />} />,
+    controls: <LiveControls onEnd={requestEnd} />,
+  };
   return (
     <>
       {workoutClass ? (
@@ -51,7 +57,11 @@ function RunningWorkout(): ReactElement {
       ) : (
         <FreeWorkout {...slots} />
       )}
-      <LiveSheet isEndRequested={isEndRequested} onEndRequestedChange={setIsEndRequested} />
+      <LiveSheet
+        isEndRequested={isEndRequested}
+        onEndRequestedChange={setIsEndRequested}
+        fallback={isCastSheetOpen ? <CastSheet onClose={() => setIsCastSheetOpen(false)} /> : null}
+      />
     </>
   );
 }

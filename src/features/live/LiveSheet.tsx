@@ -38,11 +38,17 @@ function selectPromptName(workout: LiveWorkout, isEndRequested: boolean): Prompt
 }
 
 /** Every question that Live asks. They share one sheet, because iOS presents one at a time. */
-export function LiveSheet(props: LiveSheetProps): ReactElement | null {
+export function LiveSheet({
+  fallback,
+  ...props
+}: LiveSheetProps & {
+  /** Another sheet, shown only while there is no question. */
+  fallback: ReactElement | null;
+}): ReactElement | null {
   const saveState = useStore(useAccount().recording.store, (state) => state.saveState);
   const promptName = useLiveWorkout((workout) => selectPromptName(workout, props.isEndRequested));
   const name = saveState === 'failed' ? 'saveFailed' : promptName;
-  return name && <PromptSheet name={name} isSaving={saveState === 'saving'} {...props} />;
+  return name ? <PromptSheet name={name} isSaving={saveState === 'saving'} {...props} /> : fallback;
 }
 
 function PromptSheet({

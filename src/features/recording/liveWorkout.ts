@@ -49,3 +49,8 @@ export function getTargetTotal(target: WorkoutTarget, totals: WorkoutTotals): nu
     target.kind
   ];
 }
+
+/** Returns the completed fraction of `target`, at most 1. */
+export function getTargetProgress(target: WorkoutTarget, totals: WorkoutTotals): number {
+  return Math.min(getTargetTotal(target, totals) / target.value, 1);
+}

@@ -42,9 +42,11 @@ video,
 [data-tone='success'] {
   color: var(--success);
 }
-[data-tone='warning'],
-[data-tone='dumbbell'] {
+[data-tone='warning'] {
   color: var(--warning);
+}
+[data-tone='dumbbell'] {
+  color: var(--dumbbell);
 }
 [data-tone='power'] {
   color: var(--power);

@@ -6,16 +6,10 @@ import { Text } from '@/components/Text';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 import { createStyleHook } from '@/theme/createStyleHook';
 
-import { findLivePosition, getCadenceDeviation } from './classTargets';
+import { describeCadence, findLivePosition, getCadenceDeviation } from './classTargets';
 
 /** The gauge spans this many tolerances to each side of the target. */
 const MAX_DEVIATION = 4;
-
-function getAdvice(deviation: number | null): string {
-  if (deviation === null) return 'Target';
-  if (Math.abs(deviation) <= 1) return 'On target';
-  return deviation < 0 ? 'Speed up' : 'Ease off';
-}
 
 /** The actual cadence as a marker against the target band. */
 export function CadenceTarget(): ReactElement {
@@ -26,7 +20,7 @@ export function CadenceTarget(): ReactElement {
 
   const deviation = cadence === undefined ? null : getCadenceDeviation(cadence, target);
   const position = Math.min(Math.max((deviation ?? 0) / MAX_DEVIATION, -1), 1);
-  const isOffTarget = deviation !== null && Math.abs(deviation) > 1;
+  const advice = describeCadence(cadence, target);
   return (
     <Column gap="xs">
       <View aria-hidden style={styles.gauge}>
@@ -35,8 +29,8 @@ export function CadenceTarget(): ReactElement {
         </View>
         {deviation !== null && <View style={[styles.marker, { left: `${50 + position * 48}%` }]} />}
       </View>
-      <Text variant="captionStrong" tone={isOffTarget ? 'warning' : 'textSecondary'}>
-        {`${getAdvice(deviation)} · ${target}`}
+      <Text variant="captionStrong" tone={advice.tone}>
+        {advice.text}
       </Text>
     </Column>
   );

@@ -5,28 +5,12 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 import { spacing } from '@/theme/tokens';
-import { formatClock } from '@/units/quantities';
 
-import { getSegmentName } from '../segments';
-import { findLivePosition } from './classTargets';
-
-const COMPLETE_TEXT = 'Class complete';
+import { describeSegmentStatus } from './classTargets';
 
 /** `block` sits beside the clock; `line` spans its parent. */
 export function SegmentStatus({ layout }: { layout: 'block' | 'line' }): ReactElement {
-  const { name, exercise, countdown, detail } = useLiveWorkout((workout) => {
-    const position = findLivePosition(workout);
-    if (!position) return { name: COMPLETE_TEXT, detail: 'End when you’re ready' };
-    const { current, next, remainingSec } = position;
-    return {
-      name: current.title,
-      exercise: current.exercise,
-      countdown: formatClock(remainingSec),
-      detail: next
-        ? `Next: ${getSegmentName(next)} ${formatClock(next.durationSec)}`
-        : 'Last segment',
-    };
-  });
+  const { name, exercise, countdown, detail } = useLiveWorkout(describeSegmentStatus);
   const align = layout === 'block' ? 'right' : 'left';
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(exercise ?? name), [exercise, name]);

@@ -1,8 +1,8 @@
 import type { VideoPlayer } from 'expo-video';
 
-const MAX_DRIFT_SEC = 2;
+export const MAX_DRIFT_SEC = 2;
 /** Lets the video play on a slow connection, where each seek would cause the next drift. */
-const MIN_SEEK_INTERVAL_SEC = 15;
+export const MIN_SEEK_INTERVAL_SEC = 15;
 
 /** Makes a video follow the workout clock. The clock never waits for the video. */
 export class VideoSynchronizer {

@@ -2,17 +2,23 @@ import type { VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/features/account/AccountContext';
+import { useCastConnection } from '@/features/cast/useCastConnection';
 import { useServices } from '@/services/ServicesContext';
 
 import { useClassVideo } from '../useClassVideo';
 import { VideoSynchronizer } from './VideoSynchronizer';
 
-/** Returns the player, in step with the workout; null if there is no video, it failed or it ended. */
+/**
+ * Returns the player, in step with the workout; null if there is no video, it failed, it ended or
+ * a TV plays it.
+ */
 export function useLiveVideo(videoUrl: string | null): VideoPlayer | null {
   const { recording } = useAccount();
   const { appState } = useServices();
   const { player, status } = useClassVideo(videoUrl);
   const [hasEnded, setHasEnded] = useState(false);
+  const castStatus = useCastConnection()?.status;
+  const isOnTv = castStatus === 'connected' || castStatus === 'reconnecting';
 
   useEffect(() => {
     if (!videoUrl || hasEnded) return undefined;
@@ -20,10 +26,10 @@ export function useLiveVideo(videoUrl: string | null): VideoPlayer | null {
     // A snapshot arrives every second, also during a pause.
     return recording.store.subscribe(({ workout }) => {
       if (!workout) return;
-      const isRunning = workout.pauseReason === null && appState.isForeground();
+      const isRunning = workout.pauseReason === null && appState.isForeground() && !isOnTv;
       if (!synchronizer.synchronize(workout.totals.durationSec, isRunning)) setHasEnded(true);
     });
-  }, [appState, hasEnded, player, recording, videoUrl]);
+  }, [appState, hasEnded, isOnTv, player, recording, videoUrl]);
 
-  return videoUrl && status !== 'error' && !hasEnded ? player : null;
+  return videoUrl && status !== 'error' && !hasEnded && !isOnTv ? player : null;
 }

@@ -1,4 +1,7 @@
-/* The app's design tokens, from src/theme. */
+/*
+ * The app's design tokens, from src/theme. The Cast receiver uses them too, and the browser of a
+ * TV may not support light-dark().
+ */
 @font-face {
   font-family: Inter;
   font-weight: 400;
@@ -25,22 +28,31 @@
 }
 
 :root {
-  color-scheme: light dark;
+  color-scheme: dark;
 
-  --background: light-dark(#f4f6f8, #000000);
-  --card: light-dark(#ffffff, #141416);
-  --inset: light-dark(#e9edf1, #232327);
-  --highlight: light-dark(#d9f0ea, #0c2a50);
-  --separator: light-dark(#dfe4e9, #2a2a2f);
-  --selection: light-dark(#ffffff, #000000);
-  --text: light-dark(#10161f, #ffffff);
-  --text-secondary: light-dark(#56616e, #a2a2ab);
-  --accent: light-dark(#0b7063, #4da3ff);
-  --accent-fill: light-dark(#0b7063, #0a6ce0);
+  --background: #000000;
+  --card: #141416;
+  --inset: #232327;
+  --highlight: #0c2a50;
+  --separator: #2a2a2f;
+  --selection: #000000;
+  --text: #ffffff;
+  --text-secondary: #a2a2ab;
+  --accent: #4da3ff;
+  --accent-fill: #0a6ce0;
   --on-fill: #ffffff;
-  --success: light-dark(#12753f, #3dd97f);
-  --warning: light-dark(#985500, #ffb03a);
-  --danger: light-dark(#be2a24, #ff7a70);
+  --success: #3dd97f;
+  --warning: #ffb03a;
+  --danger: #ff7a70;
+  --power: #4da3ff;
+  --cadence: #3dd9b4;
+  --heart-rate: #ff6b7f;
+  --energy: #ffb03a;
+  --bike: #4da3ff;
+  --rower: #3dd9b4;
+  --ski: #ff6b7f;
+  --elliptical: #b79bff;
+  --dumbbell: #ffb03a;
   /* The colour of the nearest ancestor that names its equipment. */
   --tone: var(--accent);
 
@@ -61,18 +73,47 @@
   --font-number: 600 2.125rem/1.2 'Barlow Semi Condensed', sans-serif;
 }
 
+@media (prefers-color-scheme: light) {
+  :root:not([data-color-scheme='dark']) {
+    color-scheme: light;
+
+    --background: #f4f6f8;
+    --card: #ffffff;
+    --inset: #e9edf1;
+    --highlight: #d9f0ea;
+    --separator: #dfe4e9;
+    --selection: #ffffff;
+    --text: #10161f;
+    --text-secondary: #56616e;
+    --accent: #0b7063;
+    --accent-fill: #0b7063;
+    --success: #12753f;
+    --warning: #985500;
+    --danger: #be2a24;
+    --power: #0b7063;
+    --cadence: #2563c9;
+    --heart-rate: #c22a46;
+    --energy: #985500;
+    --bike: #0b7063;
+    --rower: #2563c9;
+    --ski: #c22a46;
+    --elliptical: #6d45c9;
+    --dumbbell: #985500;
+  }
+}
+
 [data-equipment='bike'] {
-  --tone: light-dark(#0b7063, #4da3ff);
+  --tone: var(--bike);
 }
 [data-equipment='rower'] {
-  --tone: light-dark(#2563c9, #3dd9b4);
+  --tone: var(--rower);
 }
 [data-equipment='ski'] {
-  --tone: light-dark(#c22a46, #ff6b7f);
+  --tone: var(--ski);
 }
 [data-equipment='elliptical'] {
-  --tone: light-dark(#6d45c9, #b79bff);
+  --tone: var(--elliptical);
 }
 [data-equipment='dumbbell'] {
-  --tone: light-dark(#985500, #ffb03a);
+  --tone: var(--dumbbell);
 }
