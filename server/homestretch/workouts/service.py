@@ -14,7 +14,7 @@ JSON_FIELDS = {"pause_intervals", "strength_sets"}
 
 
 def create_workout(
-    db_session: Session, user_id: UUID, upload: WorkoutSessionUpload, now: datetime | None = None
+    db_session: Session, user_id: UUID, upload: WorkoutSessionUpload, now: datetime
 ) -> WorkoutSessionRow:
     """Store and rank `upload` unless its id is already stored or deleted."""
     compressed_samples = compress_samples(upload.samples)
@@ -33,7 +33,7 @@ def create_workout(
                 session_id=row.id, format_version=FORMAT_VERSION, data=compressed_samples
             )
         )
-        rank_workout(db_session, user_id, upload, now or upload.started_at)
+        rank_workout(db_session, user_id, upload, now)
     return row
 
 

@@ -8,13 +8,15 @@ import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import { sizes } from '@/theme/tokens';
 
-const SKELETON_HEIGHTS = [4 * sizes.row, 4 * sizes.row];
+const SKELETON_HEIGHTS = [4 * sizes.row, sizes.row, sizes.row, sizes.row];
 
 type BoardPlaceholderProps = {
   /** The query that the screen depends on. With data, that data is empty. */
   query: { data: unknown; error: unknown; refetch: () => Promise<unknown> };
   emptyTitle: string;
   emptyMessage: string;
+  /** The class that the empty state leads to. */
+  classId?: string;
 };
 
 /** The loading, error or empty state of a board. */
@@ -22,6 +24,7 @@ export function BoardPlaceholder({
   query,
   emptyTitle,
   emptyMessage,
+  classId,
 }: BoardPlaceholderProps): ReactElement {
   if (query.data) {
     return (
@@ -29,7 +32,11 @@ export function BoardPlaceholder({
         icon={Trophy}
         title={emptyTitle}
         message={emptyMessage}
-        action={{ label: 'Find a workout', onPress: () => router.navigate('/train') }}
+        action={
+          classId
+            ? { label: 'View class', onPress: () => router.push(`/classes/${classId}`) }
+            : { label: 'Find a workout', onPress: () => router.navigate('/train') }
+        }
       />
     );
   }

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { HttpError } from '../../../test/api/HttpRouter';
 import { createTestServices } from '../../../test/createTestServices';
 import { createProfile, createWorkout } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 function createEntries(...rows) {
@@ -66,11 +67,6 @@ async function renderBoards({ board = {}, profile = {}, setUpServer = (_) => {},
   return services;
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(100);
-}
-
 describe('ranking', () => {
   test('shows the podium and the list, with a shared rank for a tie', async () => {
     await renderBoards();
@@ -106,7 +102,7 @@ describe('ranking', () => {
           entries: createEntries([1, 'Jo', 95]),
         }),
     });
-    await press('radio', 'Minutes');
+    await pressControl('Minutes', 'radio');
     expect(screen.getByLabelText('Rank 1, Jo, 95 min')).toBeOnTheScreen();
   });
 
@@ -117,7 +113,7 @@ describe('ranking', () => {
 
   test('an empty board offers a workout', async () => {
     await renderBoards();
-    await press('radio', 'Minutes');
+    await pressControl('Minutes', 'radio');
     expect(screen.getByText('No one on this board yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Find a workout' })).toBeOnTheScreen();
   });
@@ -126,18 +122,18 @@ describe('ranking', () => {
 describe('classes', () => {
   test('switches between the week and the season', async () => {
     await renderBoards({ setUpServer: addClassBoards });
-    await press('radio', 'Classes');
+    await pressControl('Classes', 'radio');
     expect(screen.getByLabelText('Rank 1, Jo, 240 kJ')).toBeOnTheScreen();
-    await press('button', 'Sprint Series');
+    await pressControl('Sprint Series');
     expect(screen.getByLabelText('Rank 1, Ana, 700 kJ')).toBeOnTheScreen();
   });
 
   test('a chosen class without a season shows its week', async () => {
     await renderBoards({ setUpServer: addClassBoards });
-    await press('radio', 'Classes');
-    await press('button', 'Sprint Series');
-    await press('button', 'Class: Power Intervals');
-    await press('radio', 'First Ride');
+    await pressControl('Classes', 'radio');
+    await pressControl('Sprint Series');
+    await pressControl('Class: Power Intervals');
+    await pressControl('First Ride', 'radio');
     expect(screen.getByLabelText('Rank 1, Lee, 90 kJ')).toBeOnTheScreen();
   });
 
@@ -146,13 +142,13 @@ describe('classes', () => {
       setUpServer: addClassBoards,
       prepare: (account) => account.workouts.save(createWorkout({ classId: 'b' }), []),
     });
-    await press('radio', 'Classes');
+    await pressControl('Classes', 'radio');
     expect(screen.getByRole('button', { name: 'Class: First Ride' })).toBeOnTheScreen();
   });
 
   test('says when no class has a board', async () => {
     await renderBoards();
-    await press('radio', 'Classes');
+    await pressControl('Classes', 'radio');
     expect(screen.getByText('No class boards yet')).toBeOnTheScreen();
   });
 });
@@ -171,16 +167,16 @@ describe('opted out', () => {
   test('joining saves the opt-in and loads the rank', async () => {
     const { server } = await renderBoards(optedOut);
     server.leaderboards.setBoard(DISTANCE_BOARD);
-    await press('button', 'Join');
-    await press('button', 'Join the boards');
+    await pressControl('Join');
+    await pressControl('Join the boards');
     expect(server.users.signIn('sam@homestretch.test').user.profile.leaderboardOptIn).toBe(true);
     expect(screen.getByLabelText(/^Your rank: 214/)).toBeOnTheScreen();
   });
 
   test('"Not now" changes nothing', async () => {
     const { server } = await renderBoards(optedOut);
-    await press('button', 'Join');
-    await press('button', 'Not now');
+    await pressControl('Join');
+    await pressControl('Not now');
     expect(server.requests).not.toContain('PUT /me');
   });
 });
@@ -200,7 +196,7 @@ describe('loading and offline', () => {
     });
     expect(screen.getByText('We couldn’t load this board')).toBeOnTheScreen();
     server.getFault = () => undefined;
-    await press('button', 'Try again');
+    await pressControl('Try again');
     expect(screen.getByLabelText(/^Rank 1, Marek/)).toBeOnTheScreen();
   });
 
@@ -253,9 +249,9 @@ describe('live updates', () => {
 
   test('the socket is open only while the tab is', async () => {
     const { subscribers } = (await renderBoards()).server.leaderboards;
-    await press('tab', 'Devices');
+    await pressControl('Devices', 'tab');
     expect(subscribers.size).toBe(0);
-    await press('tab', 'Boards');
+    await pressControl('Boards', 'tab');
     expect(subscribers.size).toBe(1);
   });
 
@@ -270,9 +266,9 @@ describe('live updates', () => {
 
   test('the open board empties at the weekly reset', async () => {
     const { server } = await renderBoards();
-    await press('tab', 'Devices');
+    await pressControl('Devices', 'tab');
     jest.setSystemTime(new Date('2027-01-17T23:59:50Z'));
-    await press('tab', 'Boards');
+    await pressControl('Boards', 'tab');
     server.leaderboards.setBoard({ endsAt: '2027-01-25T00:00:00Z' });
     await advanceTime(13_000);
     expect(screen.getByText('No one on this board yet')).toBeOnTheScreen();

@@ -56,6 +56,7 @@ export function BoardsScreen(): ReactElement {
   const board = boardQuery.data;
   const entries = board?.entries ?? [];
   const rows = entries.slice(PODIUM_SIZE);
+  const hasOwnRankBar = board && (entries.length > 0 || board.ownEntry.value > 0);
   const formatValue = createValueFormatter(board?.unit ?? 'm', distanceUnit);
 
   return (
@@ -98,6 +99,7 @@ export function BoardsScreen(): ReactElement {
             query={boardQuery}
             emptyTitle="No one on this board yet"
             emptyMessage={EMPTY_BOARD_MESSAGES[category]}
+            classId={selection?.selected.classId}
           />
         ) : (
           <BoardPlaceholder
@@ -107,7 +109,7 @@ export function BoardsScreen(): ReactElement {
           />
         )
       }
-      footer={board && <OwnRankBar board={board} formatValue={formatValue} />}
+      footer={hasOwnRankBar && <OwnRankBar board={board} formatValue={formatValue} />}
     />
   );
 }
