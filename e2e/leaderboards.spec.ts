@@ -35,7 +35,8 @@ test('Acceptance 7: an offline workout reaches the leaderboard within a minute o
   await phone.relaunch('/progress');
   await expect(page.getByRole('button', { name: /Free ride.*Waiting to back up/ })).toBeVisible();
   await phone.openTab('Boards');
-  await expect(page.getByText(/^You’re offline/).filter({ visible: true })).toBeVisible();
+  const offlineBanner = page.getByText(/^You’re offline. Last updated/);
+  await expect(offlineBanner).toBeVisible();
   expect((await member.api.get('/sessions', {})).items).toEqual([]);
 
   await phone.setOnline(true);
@@ -45,7 +46,7 @@ test('Acceptance 7: an offline workout reaches the leaderboard within a minute o
   expect(items).toHaveLength(1);
   const distanceKm = (Math.round(items[0].distanceM) / 1000).toFixed(2);
   await expect(ownRank).toHaveAttribute('aria-label', new RegExp(`, ${distanceKm} km\\.`));
-  await expect(page.getByText(/^You’re offline/)).toBeHidden();
+  await expect(offlineBanner).toBeHidden();
 });
 
 test('Acceptance 10: an opted-out member is absent from others’ boards and sees their own total', async ({

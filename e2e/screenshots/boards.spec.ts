@@ -20,7 +20,7 @@ test('Boards', async ({ page, phone }) => {
   await page.getByRole('radio', { name: 'Minutes' }).click();
   await expect(page.getByLabel(/^Your rank: \d+, 20 min/)).toBeVisible();
   await phone.setOnline(false);
-  await expect(page.getByText(/^You’re offline/)).toBeVisible();
+  await expect(page.getByText(/^You’re offline. Last/)).toBeVisible();
   await captureScreen(page, 'boards-offline');
 
   await phone.setOnline(true);
