@@ -35,6 +35,14 @@ class LeaderboardEntryRow(SQLModel, table=True):
             "user_id",
             postgresql_where=text("is_ranked"),
         ),
+        # Without `user_id`, PostgreSQL stores equal values once, and counts them twice as fast.
+        Index(
+            "ix_leaderboard_entry_value",
+            "board_id",
+            "period_start",
+            "value",
+            postgresql_where=text("is_ranked"),
+        ),
     )
 
     user_id: UUID = Field(primary_key=True, foreign_key="user_account.id", ondelete="CASCADE")

@@ -19,6 +19,8 @@ MAX_WORKOUT_SPAN = timedelta(seconds=MAX_DURATION_SEC)
 # Covers rounding and a correction of the phone's clock during the workout.
 DURATION_TOLERANCE_SEC = 60
 MIN_CLASS_COMPLETION_PCT = 90
+# The finest step that the app displays.
+DISTANCE_STEP_M = 10
 
 # The limits lie above elite performances, so that no real effort is refused.
 MAX_AVG_SPEED_M_PER_SEC = {
@@ -102,8 +104,9 @@ def compute_week_values(scores: Iterable[LeaderboardScoreRow], week_start: date)
         for score in exclude_overlapping(scores)
         if get_week_start(score.started_at) == week_start
     ]
+    distance_m = sum(score.distance_m for score in week_scores)
     values = {
-        DISTANCE_BOARD_ID: round(sum(score.distance_m for score in week_scores)),
+        DISTANCE_BOARD_ID: round(distance_m / DISTANCE_STEP_M) * DISTANCE_STEP_M,
         MINUTES_BOARD_ID: sum(score.duration_sec for score in week_scores) // 60,
     }
     for score in week_scores:

@@ -83,9 +83,11 @@ def count_ranked_users(
 
 def list_class_leaderboards(db_session: Session, now: datetime) -> list[ClassLeaderboardSummary]:
     week_start = get_week_start(now)
-    classes = db_session.exec(
-        select(ClassRow).where(HAS_BOARD).order_by(ClassRow.title, col(ClassRow.id))
-    ).all()
+    classes = db_session.connection().execute(
+        select(ClassRow.id, ClassRow.title, ClassRow.equipment, ClassRow.duration_sec)
+        .where(HAS_BOARD)
+        .order_by(ClassRow.title, col(ClassRow.id))
+    )
     classes_by_board_id = {build_class_board_id(row.id): row for row in classes}
     ranked_counts = count_ranked_users(db_session, list(classes_by_board_id), week_start)
     seasons = {

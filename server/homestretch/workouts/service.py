@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from homestretch.errors import NotFoundError
@@ -11,6 +12,12 @@ from homestretch.workouts.samples import FORMAT_VERSION, compress_samples
 from homestretch.workouts.schemas import WorkoutSessionUpload
 
 JSON_FIELDS = {"pause_intervals", "strength_sets"}
+SAMPLES_QUERY = (
+    select(WorkoutSamplesRow.data)
+    .join(WorkoutSessionRow)
+    .where(WorkoutSessionRow.id == bindparam("session_id"))
+    .where(WorkoutSessionRow.user_id == bindparam("user_id"))
+)
 
 
 def create_workout(
@@ -44,11 +51,8 @@ def delete_workout(db_session: Session, user_id: UUID, session_id: UUID) -> None
 
 
 def get_compressed_samples(db_session: Session, user_id: UUID, session_id: UUID) -> bytes:
-    data = db_session.exec(
-        select(WorkoutSamplesRow.data)
-        .join(WorkoutSessionRow)
-        .where(WorkoutSessionRow.id == session_id, WorkoutSessionRow.user_id == user_id)
-    ).one_or_none()
+    parameters = {"session_id": session_id, "user_id": user_id}
+    data: bytes | None = db_session.connection().scalar(SAMPLES_QUERY, parameters)
     if data is None:
         raise NotFoundError("record", session_id)
     return data

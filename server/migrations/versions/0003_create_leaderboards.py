@@ -25,6 +25,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_ranked"),
     )
+    op.create_index(
+        "ix_leaderboard_entry_value",
+        "leaderboard_entry",
+        ["board_id", "period_start", "value"],
+        unique=False,
+        postgresql_where=sa.text("is_ranked"),
+    )
     op.create_table(
         "leaderboard_score",
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -45,20 +52,15 @@ def upgrade() -> None:
         ["user_id", "started_at"],
         unique=False,
     )
-    # Counting a rank is an index-only scan only on pages that have been vacuumed.
+    # Counting a rank skips the heap only for pages unchanged since the last vacuum. So vacuum
+    # often, and keep few rows on a page, so that one update affects few other rows.
     op.execute(
-        "ALTER TABLE leaderboard_entry SET ("
+        "ALTER TABLE leaderboard_entry SET (fillfactor = 10, "
         "autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 1000, "
         "autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 1000)"
     )
 
 
 def downgrade() -> None:
-    op.drop_index("ix_leaderboard_score_started_at", table_name="leaderboard_score")
     op.drop_table("leaderboard_score")
-    op.drop_index(
-        "ix_leaderboard_entry_ranking",
-        table_name="leaderboard_entry",
-        postgresql_where=sa.text("is_ranked"),
-    )
     op.drop_table("leaderboard_entry")

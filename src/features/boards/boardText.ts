@@ -4,9 +4,6 @@ import { formatDistance, formatNumber, joinQuantity, type Quantity } from '@/uni
 
 export type FormatValue = (value: number) => Quantity;
 
-/** A smaller distance would be displayed as 0.00 km or mi. */
-const MIN_DISPLAYED_DISTANCE_M = 10;
-
 export function createValueFormatter(
   unit: LeaderboardUnit,
   distanceUnit: DistanceUnit,
@@ -32,8 +29,7 @@ export function describeStanding(
   if (value === 0) return unit === 'kJ' ? 'Finish this class to rank' : 'Train this week to rank';
   if (rank === null) return 'Your rank is on its way';
   if (nextValue === null) return 'Top of the board';
-  const gap = Math.max(nextValue - value, unit === 'm' ? MIN_DISPLAYED_DISTANCE_M : 0);
-  return `${joinQuantity(formatValue(gap))} to move up`;
+  return `${joinQuantity(formatValue(nextValue - value))} to move up`;
 }
 
 /** Times are local. A weekly board that has ended is a cached one. */
