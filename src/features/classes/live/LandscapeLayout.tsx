@@ -72,6 +72,7 @@ export function LandscapeLayout(props: ClassLayoutProps): ReactElement {
           ) : (
             <SideMetrics hasClock={player !== null} />
           )}
+          {isStrength && player && <LiveClock size="small" />}
         </ScrollView>
         {!isStrength && controls}
       </Column>
