@@ -1,5 +1,5 @@
 /** Prepares the development database, then runs the API, the worker and Metro until Ctrl-C. */
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
 import { concurrently } from 'concurrently';
@@ -36,6 +36,11 @@ const { result } = concurrently(
       env: { ...OFFLINE_EXPO_ENV, EXPO_PUBLIC_API_PORT: options['api-port'] },
     },
   ],
-  { killOthersOn: ['failure', 'success'] },
+  {
+    killOthersOn: ['failure', 'success'],
+    // Outside the terminal's process group each gets one interrupt; uvicorn aborts on a second.
+    spawn: (command, spawnOptions) =>
+      spawn(command, { ...spawnOptions, shell: true, detached: true }),
+  },
 );
 result.catch(() => (process.exitCode = 1));

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     width: 300,
-    backgroundColor: '#1E1B2EF5',
+    backgroundColor: '#1E1B2E',
   },
   sections: { gap: 20, paddingVertical: 48, paddingLeft: 16, paddingRight: 24 },
   toggle: {
