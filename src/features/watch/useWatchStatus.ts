@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/features/account/AccountContext';
 import type { WatchStatus } from '@/services/watchGateway';
 
-/** Null where the app cannot tell whether the user has a watch. */
-export const WATCH_STATUS_LABELS: Record<WatchStatus, string | null> = {
-  unsupported: null,
+/** Undefined where the app cannot tell whether the user has a watch. */
+export const WATCH_STATUS_LABELS: Record<WatchStatus, string | undefined> = {
+  unsupported: undefined,
   notPaired: 'Not paired',
   appNotInstalled: 'App not installed',
   connected: 'Connected',
