@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     usesAppleSignIn: true,
     infoPlist: {
       // Class cues also sound while the screen is locked.
@@ -116,6 +117,7 @@ const config: ExpoConfig = {
     ],
     'react-native-health-connect',
     './plugins/withHealthRationale',
+    '@bacons/apple-targets',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: {

@@ -16,6 +16,7 @@ import { FakeBackgroundExecution } from '../test/recording/FakeBackgroundExecuti
 import { SimulatedNetwork } from '../test/SimulatedNetwork';
 import { SimulatedSocketConnector } from '../test/SimulatedSocketConnector';
 import { SimulatedCentral } from './simulators/SimulatedCentral';
+import { SimulatedWatch } from './simulators/SimulatedWatch';
 import { AdjustableClock } from './standIns/AdjustableClock';
 import { createDevHealthStore } from './standIns/createDevHealthStore';
 import { PreviewShareSheet } from './standIns/PreviewShareSheet';
@@ -35,6 +36,7 @@ export interface DevServices extends Services {
   reminders: FakeReminderScheduler;
   share: PreviewShareSheet;
   snackbar: FakeSnackbar;
+  watch: SimulatedWatch;
 }
 
 /** The development API runs on the same host as Metro. */
@@ -78,5 +80,6 @@ export async function createDevServices(): Promise<DevServices> {
     snackbar,
     sockets: new SimulatedSocketConnector(network, systemSocketConnector),
     storage: AsyncStorage,
+    watch: new SimulatedWatch(clock),
   };
 }

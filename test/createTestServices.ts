@@ -19,6 +19,7 @@ import { FakeBackgroundExecution } from './recording/FakeBackgroundExecution';
 import { SimulatedNetwork } from './SimulatedNetwork';
 import { SimulatedSocketConnector } from './SimulatedSocketConnector';
 import { SimulatedCentral } from '../dev/simulators/SimulatedCentral';
+import { SimulatedWatch } from '../dev/simulators/SimulatedWatch';
 import { FakePushGateway } from '../dev/standIns/FakePushGateway';
 
 export interface TestServices extends Services {
@@ -36,6 +37,7 @@ export interface TestServices extends Services {
   share: FakeShareSheet;
   snackbar: FakeSnackbar;
   storage: MemoryStorage;
+  watch: SimulatedWatch;
 }
 
 /** Builds one phone. Pass another's `server` for a second phone, and its `storage` to relaunch. */
@@ -66,5 +68,6 @@ export function createTestServices({
     snackbar: new FakeSnackbar(),
     sockets: new SimulatedSocketConnector(network, server.leaderboards),
     storage,
+    watch: new SimulatedWatch(systemClock),
   };
 }

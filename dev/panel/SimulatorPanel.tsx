@@ -8,6 +8,7 @@ import { HealthSection } from './HealthSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { SignInSection } from './SignInSection';
+import { WatchSection } from './WatchSection';
 
 /** The controls of the stand-ins: a drawer over the app, behind a tab on the right edge. */
 export function SimulatorPanel({ services }: { services: DevServices }): ReactElement {
@@ -21,6 +22,7 @@ export function SimulatorPanel({ services }: { services: DevServices }): ReactEl
           <PhoneSection services={services} />
           <BluetoothSection services={services} />
           <CastSection services={services} />
+          <WatchSection services={services} />
           <HealthSection services={services} />
           <NotificationSection services={services} />
         </ScrollView>

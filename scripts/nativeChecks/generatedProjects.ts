@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
-function readPlist(path: string): Record<string, unknown> {
+export function readPlist(path: string): Record<string, unknown> {
   return plist.parse(readFileSync(path, 'utf8'));
 }
 

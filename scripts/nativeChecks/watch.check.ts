@@ -23,7 +23,13 @@ function readWatchSetting(name: string): string {
 }
 
 function listAutolinkedLibraries(platform: 'ios' | 'android'): string[] {
-  const args = ['expo-modules-autolinking', 'react-native-config', '--json', '--platform', platform];
+  const args = [
+    'expo-modules-autolinking',
+    'react-native-config',
+    '--json',
+    '--platform',
+    platform,
+  ];
   return Object.keys(JSON.parse(execFileSync('npx', args, { encoding: 'utf8' })).dependencies);
 }
 

@@ -22,6 +22,7 @@ import { nativeReminderScheduler } from './reminders';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './share';
 import { nativeSnackbar } from './snackbar';
+import { createWatchGateway } from './watch/createWatchGateway';
 
 function getApiBaseUrl(): string {
   const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
@@ -53,5 +54,6 @@ export function createNativeServices(): Services {
     snackbar: nativeSnackbar,
     sockets: systemSocketConnector,
     storage: AsyncStorage,
+    watch: createWatchGateway(),
   };
 }

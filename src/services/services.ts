@@ -17,6 +17,7 @@ import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './share';
 import type { Snackbar } from './snackbar';
 import type { SocketConnector } from './sockets';
+import type { WatchGateway } from './watchGateway';
 
 /** Everything that the app needs from the platform. An entry point builds it. */
 export interface Services {
@@ -42,4 +43,5 @@ export interface Services {
   snackbar: Snackbar;
   sockets: SocketConnector;
   storage: KeyValueStorage;
+  watch: WatchGateway;
 }

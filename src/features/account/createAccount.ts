@@ -16,6 +16,7 @@ import { EnrollmentRepository } from '@/features/plans/EnrollmentRepository';
 import { TrainingCalendar } from '@/features/plans/TrainingCalendar';
 import { DailyRecommendation } from '@/features/recommendation/DailyRecommendation';
 import { RecordingManager } from '@/features/recording/RecordingManager';
+import { WatchCompanion } from '@/features/watch/WatchCompanion';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Services } from '@/services/services';
 import { createRootStorage, type JsonStorage } from '@/storage/JsonStorage';
@@ -46,6 +47,7 @@ export interface Account extends AccountLifecycle {
   recommendation: DailyRecommendation;
   recording: RecordingManager;
   autoResistance: AutoResistance;
+  watch: WatchCompanion;
   cast: CastController;
   /** Resolves when no workout is running. */
   waitUntilIdle(): Promise<void>;
@@ -97,6 +99,13 @@ export async function createAccount(
   const notifications = new NotificationManager(services, storage, api);
   const autoResistance = new AutoResistance(storage, recording);
   const cast = new CastController(services, recording, profile);
+  const watch = new WatchCompanion({
+    clock: services.clock,
+    devices,
+    gateway: services.watch,
+    profile,
+    recording,
+  });
 
   // Modules load in this order, so each can rely on those before it.
   const lifecycle = await startModules(services, uploadQueue, [
@@ -114,8 +123,10 @@ export async function createAccount(
     autoResistance,
     new ClassGuide(recording, services.cuePlayer),
     cast,
-    // Last, because loading can save a recovered workout, which its observers must see.
+    // After its observers, because loading can save a recovered workout, which they must see.
     recording,
+    // After `recording`, so that a start from the watch cannot replace a recovered workout.
+    watch,
   ]);
 
   return {
@@ -140,6 +151,7 @@ export async function createAccount(
     recording,
     autoResistance,
     cast,
+    watch,
     waitUntilIdle: () => recording.waitUntilIdle(),
   };
 }

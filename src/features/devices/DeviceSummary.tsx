@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { BluetoothDeviceKind } from '@/bluetooth/classifyDevice';
+import type { DeviceKind } from '@/api/types';
 import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { IconBadge } from '@/components/IconBadge';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 
 interface DeviceSummaryProps {
-  kind: BluetoothDeviceKind;
+  kind: DeviceKind;
   title: string;
   /** A string is shown as a caption. */
   status: ReactNode;

@@ -8,6 +8,8 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { StateView } from '@/components/StateView';
 import { useAccount } from '@/features/account/AccountContext';
+import { isWatchPaired, useWatchStatus } from '@/features/watch/useWatchStatus';
+import { WatchCard } from '@/features/watch/WatchCard';
 
 import { BluetoothProblemCard } from './BluetoothProblemCard';
 import { DeviceCard } from './DeviceCard';
@@ -21,6 +23,8 @@ export function DevicesScreen(): ReactElement {
   const account = useAccount();
   const { devices } = useStore(account.devices.store);
   const [optionsDevice, setOptionsDevice] = useState<SavedDevice | null>(null);
+  const watchStatus = useWatchStatus();
+  const hasWatch = isWatchPaired(watchStatus);
   const problem = useBluetoothProblem();
   // The scan screen asks for the permission, when the member can see what it is for.
   const isPermissionAsked = useBluetoothState() !== 'permissionNotRequested';
@@ -35,10 +39,11 @@ export function DevicesScreen(): ReactElement {
       onRefresh={account.refresh}
     >
       {problem && isPermissionAsked && <BluetoothProblemCard {...problem} />}
+      {hasWatch && <WatchCard status={watchStatus} />}
       {devices.length === 0 && (
         <StateView
           icon={Bluetooth}
-          title="No devices yet"
+          title={hasWatch ? 'No equipment yet' : 'No devices yet'}
           message="Pair a bike, rower, ski trainer, elliptical, dumbbells, heart rate monitor or scale."
         >
           <Button label="Find my equipment" variant="secondary" onPress={openScan} />

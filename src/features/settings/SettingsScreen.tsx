@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -20,8 +21,11 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { type Option, SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAccount, useProfile } from '@/features/account/AccountContext';
+import { useCategoryState } from '@/features/health/useHealthSync';
 import { formatMinuteOfDay } from '@/features/notifications/reminderTimes';
 import { GOAL_OPTIONS } from '@/features/profile/profileOptions';
+import { useWatchStatus, WATCH_STATUS_LABELS } from '@/features/watch/useWatchStatus';
+import { useServices } from '@/services/ServicesContext';
 import type { Appearance } from '@/theme/ThemeProvider';
 
 import { AccountActions } from './AccountActions';
@@ -60,6 +64,9 @@ export function SettingsScreen(): ReactElement {
   const { appearance } = useStore(preference.store);
   const { reminder, isBlocked } = useStore(account.notifications.store);
   const pendingCount = useStore(account.uploadQueue.store, (state) => state.operations.length);
+  const { healthStore } = useServices();
+  const isHealthOn = useCategoryState('workouts') === 'on';
+  const watchStatus = useWatchStatus();
   const goalLabel = GOAL_OPTIONS.find((option) => option.value === profile.goal)?.label;
   const reminderLabel =
     reminder.isEnabled && !isBlocked ? formatMinuteOfDay(reminder.minuteOfDay) : 'Off';
@@ -103,7 +110,18 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeading title="Connections" />
       <RowGroup>
-        <LinkRow icon={HeartPulse} title="Health sync" href="/settings/health" />
+        <LinkRow
+          icon={HeartPulse}
+          title={healthStore.name}
+          value={isHealthOn ? 'On' : 'Off'}
+          href="/settings/health"
+        />
+        <LinkRow
+          icon={Watch}
+          title="Watch"
+          value={watchStatus ? WATCH_STATUS_LABELS[watchStatus] : undefined}
+          href="/settings/watch"
+        />
       </RowGroup>
 
       <SectionHeading title="Appearance" />

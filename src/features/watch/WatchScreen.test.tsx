@@ -14,7 +14,7 @@ async function renderWithWatch(status, url) {
 
 it('opens from Settings, whose row shows the status', async () => {
   await renderWithWatch('notPaired', '/settings');
-  await pressControl(/^Watch.*Not paired/);
+  await pressControl('Not paired');
   expect(screen.getByText('No Apple Watch yet')).toBeOnTheScreen();
 });
 

@@ -62,16 +62,13 @@ export interface WatchWorkout {
 
 /** The whole content of the watch's screen. */
 export type WatchDisplay =
-  | { options: StartOption[] }
-  | { notice: WatchNotice }
-  | { workout: WatchWorkout };
+  { options: StartOption[] } | { notice: WatchNotice } | { workout: WatchWorkout };
 
 export type ProtocolError = 'malformedRequest' | 'unsupportedVersion';
 
 /** `sequence` is that of the request. */
 export type WatchReply = { version: number } & (
-  | ({ sequence: number } & WatchDisplay)
-  | { error: ProtocolError }
+  ({ sequence: number } & WatchDisplay) | { error: ProtocolError }
 );
 
 type Fields = Partial<Record<string, unknown>>;

@@ -1,10 +1,6 @@
 import { startWatchApp } from '@kingstinct/react-native-healthkit';
 import { WorkoutSessionLocationType } from '@kingstinct/react-native-healthkit/types';
-import {
-  getIsPaired,
-  getIsWatchAppInstalled,
-  watchEvents,
-} from 'react-native-watch-connectivity';
+import { getIsPaired, getIsWatchAppInstalled, watchEvents } from 'react-native-watch-connectivity';
 
 import type { WatchGateway } from '@/services/watchGateway';
 
