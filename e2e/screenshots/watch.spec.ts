@@ -7,7 +7,7 @@ const TITLES = {
   notPaired: 'No Apple Watch yet',
   appNotInstalled: 'Add Homestretch to your watch',
   connected: 'Your Apple Watch is ready',
-  unsupported: 'Use your watch for heart rate',
+  unsupported: 'Add your heart rate',
 };
 
 test('Watch settings', async ({ page, phone }) => {

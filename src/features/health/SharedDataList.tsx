@@ -64,7 +64,7 @@ export function SharedDataList({ access }: { access: HealthAccess }): ReactEleme
         )}
       </RowGroup>
       <Text variant="caption">
-        Homestretch never reads from {healthStore.name}. Turning sync off keeps what was already
+        The phone app never reads from {healthStore.name}. Turning sync off keeps what was already
         added.
       </Text>
     </>

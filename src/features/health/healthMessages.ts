@@ -35,7 +35,7 @@ export function explainSharing(category: HealthCategory, storeName: string): str
     category === 'workouts'
       ? 'each workout with its distance, calories, heart rate, power and cadence'
       : 'the weight and body fat of each new weigh-in';
-  return `Homestretch adds ${sharedData}. It never reads from ${storeName}.`;
+  return `Homestretch adds ${sharedData}. The phone app never reads from ${storeName}.`;
 }
 
 /** Where the member finds the app's permissions after `openSettings`. */

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Stack';
 import { useAccount } from '@/features/account/AccountContext';
+import { canResumeWorkout } from '@/features/recording/liveWorkout';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 import { requiresConnection } from '@/features/recording/workoutSetup';
 
@@ -12,8 +13,7 @@ export function LiveControls({ onEnd }: { onEnd: () => void }): ReactElement {
   const { recording } = useAccount();
   const pauseReason = useLiveWorkout((workout) => workout.pauseReason);
   const isMachine = useLiveWorkout(({ setup }) => requiresConnection(setup.equipment));
-  // A disconnected machine resumes by itself, so the useful action is to stay paused.
-  const canResume = pauseReason !== null && !(isMachine && pauseReason === 'disconnect');
+  const canResume = useLiveWorkout(canResumeWorkout);
   const pauseLabel = pauseReason ? 'Stay paused' : 'Pause';
   return (
     <Row>

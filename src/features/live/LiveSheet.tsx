@@ -9,8 +9,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Sheet, type SheetProps } from '@/components/Sheet';
 import { useAccount } from '@/features/account/AccountContext';
-import type { LiveWorkout } from '@/features/recording/liveWorkout';
-import { MIN_WORKOUT_DURATION_SEC } from '@/features/recording/recorder/limits';
+import { canSaveWorkout, type LiveWorkout } from '@/features/recording/liveWorkout';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
 import { formatClock } from '@/units/quantities';
@@ -27,12 +26,8 @@ interface LiveSheetProps {
   onEndRequestedChange: (isEndRequested: boolean) => void;
 }
 
-function isTooShort({ totals }: LiveWorkout): boolean {
-  return totals.durationSec < MIN_WORKOUT_DURATION_SEC;
-}
-
 function selectPromptName(workout: LiveWorkout, isEndRequested: boolean): PromptName | null {
-  if (isEndRequested && workout.pauseReason) return isTooShort(workout) ? 'tooShort' : 'end';
+  if (isEndRequested && workout.pauseReason) return canSaveWorkout(workout) ? 'end' : 'tooShort';
   if (workout.pauseReason === 'interrupted') return 'interrupted';
   return workout.hasReconnectionTimedOut ? 'disconnected' : null;
 }
@@ -59,7 +54,7 @@ function PromptSheet({
   const { recording } = useAccount();
   const equipment = useLiveWorkout(({ setup }) => setup.equipment);
   const time = useLiveWorkout(({ totals }) => formatClock(totals.durationSec));
-  const canSave = !useLiveWorkout(isTooShort);
+  const canSave = useLiveWorkout(canSaveWorkout);
   const equipmentName = DEVICE_KIND_NAMES[equipment].toLowerCase();
 
   const cancelEnd = (): void => onEndRequestedChange(false);

@@ -19,7 +19,7 @@ export function listPrivacySections(healthStoreName: string): PrivacySection[] {
       icon: HeartPulse,
       paragraphs: [
         'If you turn it on, we add your workouts with their distance, calories, heart rate, power and cadence, so they count in your other health apps. Weight and body fat have their own switch.',
-        `The app never reads from ${healthStoreName}. Deleting a workout or weigh-in here also removes it there.`,
+        `The phone app never reads from ${healthStoreName}. Deleting a workout or weigh-in here also removes it there.`,
       ],
     },
     {
@@ -44,7 +44,7 @@ export function listPrivacySections(healthStoreName: string): PrivacySection[] {
       icon: Users,
       paragraphs: [
         'Nothing, unless you join the boards. Then other members see your display name, rank and totals.',
-        'Casting shows your workout on the TV you pick, and your watch shows it on your wrist. Sharing sends only what you choose.',
+        'Casting shows your workout on the TV you pick, and your watch shows it on your wrist and adds your heart rate. Sharing sends only what you choose.',
       ],
     },
     {

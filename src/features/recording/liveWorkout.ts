@@ -1,11 +1,12 @@
 import type { Sample } from '@/api/types';
 import type { ConnectionState, ResistanceRange } from '@/bluetooth/connectionLease';
 
+import { MIN_WORKOUT_DURATION_SEC } from './recorder/limits';
 import type { PauseReason } from './recorder/PauseTracker';
 import type { LoggedSet } from './recorder/StrengthLog';
 import type { WorkoutTotals } from './recorder/TotalsAccumulator';
 import type { Readings } from './recorder/WorkoutRecorder';
-import type { WorkoutSetup, WorkoutTarget } from './workoutSetup';
+import { requiresConnection, type WorkoutSetup, type WorkoutTarget } from './workoutSetup';
 
 /**
  * - `reconnecting`: the link was open earlier in this workout.
@@ -41,6 +42,16 @@ export interface LiveWorkout {
 
   /** True while the latest checkpoint could not be written. */
   hasCheckpointFailed: boolean;
+}
+
+export function canSaveWorkout({ totals }: LiveWorkout): boolean {
+  return totals.durationSec >= MIN_WORKOUT_DURATION_SEC;
+}
+
+/** False for a disconnected machine, which resumes by itself when its link returns. */
+export function canResumeWorkout({ pauseReason, setup }: LiveWorkout): boolean {
+  if (pauseReason === 'disconnect') return !requiresConnection(setup.equipment);
+  return pauseReason !== null;
 }
 
 /** Returns the total that `target` measures, in the unit of `target.value`. */

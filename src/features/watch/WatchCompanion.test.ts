@@ -147,6 +147,20 @@ describe('mirroring the phone', () => {
     expect(getReply().workout.pauseLabel).toBe('Not saved yet. Check your iPhone.');
   });
 
+  it('opens the watch app for a recovered workout only once it is resumed', async () => {
+    const { account, services, startOnPhone } = await setUp();
+    await startOnPhone('dumbbell', 70);
+    account.dispose();
+    services.watch.closeApp();
+
+    const { recording } = await openTestAccount(services);
+    await advanceSeconds(3);
+    expect(services.watch.store.getState().isAppOpen).toBe(false);
+    recording.resume();
+    await advanceSeconds(1);
+    expect(services.watch.store.getState().reply.workout.time).toBe('1:11');
+  });
+
   it('launches no watch app that is not installed', async () => {
     const { watch, startOnPhone } = await setUp();
     watch.setStatus('appNotInstalled');

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Equipment } from '@/api/types';
 import type { ProfileRepository } from '@/features/account/ProfileRepository';
 import type { DeviceManager } from '@/features/devices/DeviceManager';
+import { canSaveWorkout } from '@/features/recording/liveWorkout';
 import type { RecordingManager, RecordingState } from '@/features/recording/RecordingManager';
 import type { Cancel, Clock } from '@/services/clock';
 import type { WatchGateway, WatchStatus } from '@/services/watchGateway';
@@ -17,15 +18,10 @@ import {
   type WorkoutCommand,
 } from './protocol';
 import { RequestFilter } from './RequestFilter';
-import {
-  canSaveWorkout,
-  describeSavedWorkout,
-  describeWorkout,
-  listStartOptions,
-} from './watchDisplay';
+import { describeSavedWorkout, describeWorkout, listStartOptions } from './watchDisplay';
 import { WorkoutStarter } from './WorkoutStarter';
 
-/** A notice that nobody dismisses must not greet the user at the next workout. */
+/** An undismissed notice expires, so that it does not hide the options at the next launch. */
 const NOTICE_LIFETIME_MS = 120_000;
 
 const ONBOARDING_NOTICE: WatchNotice = {

@@ -50,3 +50,13 @@ it('opens Live when the watch starts a workout', async () => {
   await advanceTime(0);
   expect(screen).toHavePathname('/live');
 });
+
+it('leaves Live when the watch discards the workout', async () => {
+  const watch = await renderWithWatch('connected', '/');
+  act(() => watch.sendCommand({ type: 'start', equipment: 'dumbbell' }));
+  await advanceTime(5000);
+  const workoutId = watch.store.getState().reply.workout.id;
+  act(() => watch.sendCommand({ type: 'discard', workoutId }));
+  await advanceTime(1000);
+  expect(screen).toHavePathname('/');
+});

@@ -2,8 +2,12 @@ import type { DistanceUnit, WorkoutSession } from '@/api/types';
 import type { DeviceManager } from '@/features/devices/DeviceManager';
 import { createFreeSetup } from '@/features/freeMode/freeWorkout';
 import { getMetricDisplay, type MetricName } from '@/features/live/liveMetrics';
-import type { LiveWorkout } from '@/features/recording/liveWorkout';
-import { MIN_WORKOUT_DURATION_SEC } from '@/features/recording/recorder/limits';
+import {
+  canResumeWorkout,
+  canSaveWorkout,
+  type LiveWorkout,
+} from '@/features/recording/liveWorkout';
+import { countReps } from '@/features/recording/recorder/buildWorkoutSession';
 import type { PauseReason } from '@/features/recording/recorder/PauseTracker';
 import type { RecordingState } from '@/features/recording/RecordingManager';
 import { requiresConnection } from '@/features/recording/workoutSetup';
@@ -42,18 +46,12 @@ export function listStartOptions(devices: DeviceManager): StartOption[] {
   });
 }
 
-export function canSaveWorkout({ totals }: LiveWorkout): boolean {
-  return totals.durationSec >= MIN_WORKOUT_DURATION_SEC;
-}
-
 export function describeWorkout(
   workout: LiveWorkout,
   saveState: RecordingState['saveState'],
   distanceUnit: DistanceUnit,
 ): WatchWorkout {
   const { id, setup, totals, pauseReason } = workout;
-  // A disconnected machine resumes by itself when its link returns.
-  const isAwaitingMachine = pauseReason === 'disconnect' && requiresConnection(setup.equipment);
   return {
     id,
     equipment: setup.equipment,
@@ -61,7 +59,7 @@ export function describeWorkout(
     durationSec: Math.floor(totals.durationSec),
     time: formatClock(totals.durationSec),
     pauseLabel: SAVE_LABELS[saveState] ?? (pauseReason ? PAUSE_LABELS[pauseReason] : undefined),
-    canResume: pauseReason !== null && !isAwaitingMachine && saveState === 'idle',
+    canResume: canResumeWorkout(workout) && saveState === 'idle',
     canSave: canSaveWorkout(workout),
     metrics: [
       describeMetric('heartRate', workout, distanceUnit),
@@ -86,7 +84,7 @@ export function describeSavedWorkout(
 function describeMainMetric(workout: LiveWorkout, distanceUnit: DistanceUnit): WatchMetric {
   const { setup, readings, sets, countedReps } = workout;
   if (setup.equipment === 'dumbbell') {
-    const repCount = sets.reduce((total, { reps }) => total + reps, countedReps);
+    const repCount = countReps(sets) + countedReps;
     const unit = repCount === 1 ? 'rep' : 'reps';
     return { label: 'Reps', value: String(repCount), unit, tone: 'power' };
   }

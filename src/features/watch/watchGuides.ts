@@ -32,7 +32,7 @@ export const WATCH_GUIDES: Record<WatchStatus, WatchGuide> = {
       INSTALL_STEP,
       ALLOW_STEP,
     ],
-    scanLabel: 'I have a different watch',
+    scanLabel: 'Pair another kind of watch',
   },
   appNotInstalled: {
     title: 'Add Homestretch to your watch',
@@ -49,6 +49,7 @@ export const WATCH_GUIDES: Record<WatchStatus, WatchGuide> = {
     message: 'Keep this iPhone nearby. It connects to your equipment and saves the workout.',
     stepsTitle: 'How it works',
     steps: [
+      ALLOW_STEP,
       {
         title: 'Start on either one',
         detail: 'Pick your equipment on the watch, or start here and the watch follows.',
@@ -61,7 +62,7 @@ export const WATCH_GUIDES: Record<WatchStatus, WatchGuide> = {
     ],
   },
   unsupported: {
-    title: 'Use your watch for heart rate',
+    title: 'Add your heart rate',
     message: 'Many sports watches can broadcast your heart rate to Homestretch over Bluetooth.',
     stepsTitle: 'Set it up',
     steps: [
