@@ -1,6 +1,6 @@
 import Cast from 'lucide-react-native/icons/cast';
 import ScreenShareOff from 'lucide-react-native/icons/screen-share-off';
-import Tv from 'lucide-react-native/icons/tv';
+import Tv from 'lucide-react-native/icons/tv-minimal';
 import type { ReactElement } from 'react';
 
 import type { IconComponent } from '@/components/Icon';

@@ -1,4 +1,4 @@
-import Tv from 'lucide-react-native/icons/tv';
+import Tv from 'lucide-react-native/icons/tv-minimal';
 import { Fragment, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import Cast from 'lucide-react-native/icons/cast';
 import ScreenShareOff from 'lucide-react-native/icons/screen-share-off';
-import Tv from 'lucide-react-native/icons/tv';
+import Tv from 'lucide-react-native/icons/tv-minimal';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -23,7 +23,7 @@ const NOT_FOUND_HEADER: SheetHeader = {
   iconTone: 'textSecondary',
   title: 'No TV found',
   message:
-    'Check that your TV is on and uses the same Wi-Fi as your phone, and that Homestretch has local network access in your phone’s settings.',
+    'Check that your TV is on the same Wi-Fi, and that Homestretch has local network access in your phone’s settings.',
 };
 
 function getHeader(connection: CastConnection | null, hasCustomReceiver: boolean): SheetHeader {
@@ -52,13 +52,13 @@ function getHeader(connection: CastConnection | null, hasCustomReceiver: boolean
       return {
         ...problem,
         title: `We couldn’t connect to ${name}`,
-        message: 'Check that it’s on and uses the same Wi-Fi, then try again.',
+        message: 'Check that the TV is on, then try again.',
       };
     case 'lost':
       return {
         ...problem,
         title: `We lost ${name}`,
-        message: 'Your workout carries on. Choose a TV to cast again.',
+        message: 'Your workout carries on. Pick a TV to cast to.',
       };
   }
 }

@@ -27,9 +27,15 @@ function buildGuidance(workout: LiveWorkout, units: UnitPreferences): CastGuidan
     const subtitle = segment && describeTargets(segment, equipment);
     return { title: exercise ?? name, subtitle, countdown, detail, isComplete: !segment };
   }
-  if (!target) return null;
-  const { remainder, caption } = describeTargetStatus(target, workout.totals, units.distanceUnit);
-  return { title: remainder ?? TARGET_REACHED_TEXT, detail: caption, isComplete: !remainder };
+  const status = target && describeTargetStatus(target, workout.totals, units.distanceUnit);
+  const targetText = status && (status.remainder ?? TARGET_REACHED_TEXT);
+  if (equipment === 'dumbbell') {
+    const { exercise, sets } = workout;
+    const setNumber = sets.filter((set) => set.exercise === exercise).length + 1;
+    return { title: exercise, subtitle: `Set ${setNumber}`, detail: targetText, isComplete: false };
+  }
+  if (!status || !targetText) return null;
+  return { title: targetText, detail: status.caption, isComplete: status.remainder === null };
 }
 
 function buildWorkoutMessage(

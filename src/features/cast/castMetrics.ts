@@ -56,29 +56,24 @@ function buildSetMetric(workout: LiveWorkout, { weightUnit }: UnitPreferences): 
   const { countedReps, equipmentState, exercise, reportedLoadKg, sets } = workout;
   const latestSet = sets.at(-1);
   const isCounted = equipmentState === 'connected' || countedReps > 0;
-  const reps = isCounted ? countedReps : latestSet?.reps;
-  const loadKg = isCounted ? reportedLoadKg : latestSet?.loadKg;
-  const load = typeof loadKg === 'number' && joinQuantity(formatLoad(loadKg, weightUnit));
+  const set = isCounted ? { exercise, reps: countedReps, loadKg: reportedLoadKg } : latestSet;
+  const load = typeof set?.loadKg === 'number' && joinQuantity(formatLoad(set.loadKg, weightUnit));
+  const [reps] = formatNumber(set?.reps, load ? `× ${load}` : 'reps');
   return {
-    ...createCastMetric({
-      label: isCounted ? 'This set' : 'Last set',
-      tone: 'dumbbell',
-      ...formatNumber(reps, load ? `× ${load}` : 'reps')[0],
-    }),
-    caption: { text: isCounted ? exercise : (latestSet?.exercise ?? exercise), tone: 'text' },
+    ...createCastMetric({ label: isCounted ? 'This set' : 'Last set', tone: 'dumbbell', ...reps }),
+    caption: { text: set?.exercise ?? 'Log each set on your phone', tone: 'textSecondary' },
   };
 }
 
 export function listStrengthMetrics(workout: LiveWorkout, units: UnitPreferences): CastMetrics {
-  const { exercise, restSec, sets } = workout;
-  const nextSetNumber = sets.filter((set) => set.exercise === exercise).length + 1;
+  const { restSec, sets } = workout;
   const rest = restSec === null ? undefined : formatClock(restSec);
   return {
     primaryMetrics: [
       buildSetMetric(workout, units),
       {
         ...createCastMetric({ label: 'Rest', tone: 'text', value: rest }),
-        caption: { text: `Set ${nextSetNumber} · ${exercise}`, tone: 'textSecondary' },
+        caption: { text: 'Since your last set', tone: 'textSecondary' },
       },
     ],
     secondaryMetrics: [

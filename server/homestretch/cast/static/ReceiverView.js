@@ -35,7 +35,7 @@ export class ReceiverView {
 
     const showStaleOverlay = () => {
       this.video.synchronize(videoUrl, elapsedSec, false);
-      const text = 'Check that it’s nearby and on the same Wi-Fi as this TV.';
+      const text = 'Check that it’s on the same Wi-Fi as this TV.';
       this.setContent(workout, renderOverlay('phone', 'Waiting for your phone', text));
     };
     this.timerIds.push(setTimeout(showStaleOverlay, STALE_TIMEOUT_MS));

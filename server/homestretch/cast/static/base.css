@@ -93,7 +93,7 @@ h2 {
   color: var(--tone);
 }
 .card {
-  padding: 1.75rem 2.75rem;
+  padding: 1.5rem 2.75rem;
   border-radius: 2.25rem;
   background: var(--card);
 }
@@ -148,7 +148,7 @@ header h1 {
   font-size: 1.875rem;
 }
 .metric-row {
-  --number-size: 5.75rem;
+  --number-size: 5.5rem;
   display: grid;
   flex: none;
   grid-auto-columns: 1fr;

@@ -48,12 +48,16 @@ export function renderTrend(values, tone) {
   const min = Math.min(...numbers);
   const range = Math.max(max - min, max * MIN_TREND_RANGE_FRACTION, 1);
 
-  const commands = values.map((value, index) => {
+  const lines = values.map((value, index) => {
     if (value === null) return '';
     const x = TREND_WIDTH - (values.length - 1 - index);
     const y = TREND_HEIGHT * (0.5 - (value - (min + max) / 2) / range);
     return `${typeof values[index - 1] === 'number' ? 'L' : 'M'}${x} ${y.toFixed(1)}`;
   });
+  // The round cap of an empty line stays a circle when the chart is stretched.
+  const latestLine = lines[lines.length - 1];
+  const endDot =
+    latestLine && createSvgElement('path', { class: 'end-dot', d: `M${latestLine.slice(1)}h0` });
   return createSvgElement(
     'svg',
     {
@@ -62,6 +66,7 @@ export function renderTrend(values, tone) {
       viewBox: `0 0 ${TREND_WIDTH} ${TREND_HEIGHT}`,
       preserveAspectRatio: 'none',
     },
-    createSvgElement('path', { d: commands.join('') }),
+    createSvgElement('path', { d: lines.join('') }),
+    endDot,
   );
 }

@@ -10,6 +10,9 @@
   justify-content: flex-end;
   text-align: right;
 }
+.guidance h2 {
+  font-variant-numeric: tabular-nums;
+}
 .subtitle {
   font: var(--font-subheading);
   font-size: 2.25rem;
@@ -67,31 +70,34 @@
 }
 
 .without-video .status {
-  --number-size: 13rem;
+  --number-size: 11.5rem;
   flex: 1;
+  align-content: center;
+  align-items: end;
 }
 .without-video .status > .metric:only-child {
-  --number-size: 19rem;
+  --number-size: 17rem;
+  grid-column: 1 / -1;
+  text-align: center;
 }
 .without-video .profile {
-  height: 7.5rem;
+  height: 6.5rem;
 }
 .tiles {
-  --number-size: 11rem;
+  --number-size: 10rem;
   --unit-size: 2.75rem;
   display: grid;
   flex: none;
   grid-template-columns: 1fr 1fr;
   grid-gap: 1.5rem;
-  height: 18.5rem;
 }
 .tile {
+  height: 18rem;
   display: grid;
   grid-template-columns: minmax(24rem, auto) 1fr;
-  align-items: start;
+  align-items: center;
 }
 .trend {
-  align-self: center;
   width: 100%;
   height: 9rem;
   overflow: visible;
@@ -105,24 +111,33 @@
   vector-effect: non-scaling-stroke;
 }
 
-/* The scrims keep text legible over any picture, and leave the middle of the video clear. */
+.end-dot {
+  stroke-width: 1.125rem;
+}
+
 .with-video {
-  background: linear-gradient(
-    rgba(0, 0, 0, 0.85),
-    rgba(0, 0, 0, 0.65) 20%,
-    transparent 36%,
-    transparent 62%,
-    rgba(0, 0, 0, 0.8) 80%
-  );
+  justify-content: space-between;
+}
+.with-video .card {
+  padding: 1.5rem 2.25rem;
 }
 .with-video .status {
-  --number-size: 6rem;
-  margin-top: 0.75rem;
-  margin-bottom: auto;
+  --number-size: 6.5rem;
+  grid-template-columns: minmax(36rem, auto) auto;
+  align-items: stretch;
+  justify-content: space-between;
 }
-.with-video .status .label,
-.with-video .detail {
-  color: var(--text);
+.with-video .status .card {
+  display: grid;
+  align-items: center;
+}
+.with-video header {
+  grid-gap: 1rem;
+  font-size: 2rem;
+}
+.with-video .brand,
+.with-video .status .label {
+  display: none;
 }
 .with-video .guidance h2 {
   font-size: 2.75rem;
@@ -132,18 +147,17 @@
   font-size: 1.75rem;
 }
 .with-video .countdown {
-  --number-size: 8rem;
+  --number-size: 8.5rem;
   margin-left: 2rem;
 }
 .with-video .profile {
-  height: 3.5rem;
+  height: 3rem;
+  margin-bottom: 1.25rem;
 }
 .with-video .metric-row {
   --number-size: 4.5rem;
   --unit-size: 1.5rem;
   grid-gap: 1rem;
-  margin-top: 1rem;
-  padding: 1.5rem 2.25rem;
 }
 .with-video .metric-row .label,
 .with-video .metric-row .caption {

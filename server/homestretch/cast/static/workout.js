@@ -24,26 +24,33 @@ function renderTile(metric) {
 }
 
 /**
- * Over a video, the metrics share one bar at the bottom.
+ * Over a video, the text is on opaque cards at the edges, so that any picture leaves it legible.
  *
  * @param {CastWorkoutMessage} message
  * @param {boolean} hasVideo
  */
 export function renderWorkout(message, hasVideo) {
-  const { elapsedSec, elapsedText, guidance, segments, targetProgress } = message;
-  const { primaryMetrics, secondaryMetrics } = message;
-  const rowMetrics = hasVideo ? [...primaryMetrics, ...secondaryMetrics] : secondaryMetrics;
+  const { primaryMetrics, secondaryMetrics, segments, targetProgress } = message;
+  const header = renderHeader(message);
+  const clock = renderMetric({ label: 'Time', value: message.elapsedText, tone: 'text' });
+  const guidance = message.guidance && renderGuidance(message.guidance);
+  const profile = segments.length > 0 && renderProfile(segments, message.elapsedSec);
+
+  if (hasVideo) {
+    const metrics = [...primaryMetrics, ...secondaryMetrics].map(renderMetric);
+    return createBlock(
+      'screen with-video',
+      createBlock('status', createBlock('card', header, clock), createBlock('card', guidance)),
+      createBlock('card', profile, createBlock('metric-row', ...metrics)),
+    );
+  }
   return createBlock(
-    `screen workout ${hasVideo ? 'with-video' : 'without-video'}`,
-    renderHeader(message),
-    createBlock(
-      'status',
-      renderMetric({ label: 'Time', value: elapsedText, tone: 'text' }),
-      guidance && renderGuidance(guidance),
-    ),
-    segments.length > 0 && renderProfile(segments, elapsedSec),
+    'screen without-video',
+    header,
+    createBlock('status', clock, guidance),
+    profile,
     targetProgress !== null && renderTargetProgress(targetProgress),
-    !hasVideo && createBlock('tiles', ...primaryMetrics.map(renderTile)),
-    createBlock('card metric-row', ...rowMetrics.map(renderMetric)),
+    createBlock('tiles', ...primaryMetrics.map(renderTile)),
+    createBlock('card metric-row', ...secondaryMetrics.map(renderMetric)),
   );
 }
