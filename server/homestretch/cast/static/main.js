@@ -1,3 +1,4 @@
+/* global cast */
 /** Binds the view to Google's receiver framework. */
 import { ReceiverView } from './ReceiverView.js';
 
