@@ -10,7 +10,8 @@
   justify-content: flex-end;
   text-align: right;
 }
-.guidance h2 {
+/* Without a countdown, the title can be a number that changes every second. */
+.guidance-text:only-child h2 {
   font-variant-numeric: tabular-nums;
 }
 .subtitle {
@@ -96,6 +97,10 @@
   display: grid;
   grid-template-columns: minmax(24rem, auto) 1fr;
   align-items: center;
+}
+/* Room for a caption, so that the numbers of both tiles share a baseline. */
+.tile .metric {
+  height: 15rem;
 }
 .trend {
   width: 100%;
