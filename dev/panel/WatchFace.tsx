@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-
 import type { WatchCommand, WatchReply, WatchWorkout } from '@/features/watch/protocol';
 import { colorsByScheme } from '@/theme/colors';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { PanelButton, PanelText } from './controls';
 

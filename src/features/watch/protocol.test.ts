@@ -1,6 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import fc from 'fast-check';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import { parseRequest } from './protocol';
 import { createTestServices } from '../../../test/createTestServices';
