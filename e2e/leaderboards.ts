@@ -1,12 +1,11 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { millisecondsInWeek } from 'date-fns/constants';
-
 import type { Profile, WorkoutSession } from '@/api/types';
 
-import { createSamples, createWorkout } from '../test/factories';
 import { createMember, type Member } from './Phone';
+import { createSamples, createWorkout } from '../test/factories';
 
 /** The longest that a test may take between its first upload and its last look at a board. */
 const TEST_WINDOW_MS = 150_000;

@@ -6,7 +6,7 @@ import { HttpError, type HttpRouter } from './HttpRouter';
 import type { UserDirectory } from './UserDirectory';
 
 /** An empty distance board of the week in which every test starts. */
-export function createLeaderboard(overrides: Partial<Leaderboard> = {}): Leaderboard {
+function createLeaderboard(overrides: Partial<Leaderboard> = {}): Leaderboard {
   return {
     id: 'distance',
     unit: 'm',

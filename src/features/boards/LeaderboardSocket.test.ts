@@ -1,7 +1,7 @@
 import { ApiClient } from '@/api/ApiClient';
 
-import { createTestServices } from '../../../test/createTestServices';
 import { LeaderboardSocket } from './LeaderboardSocket';
+import { createTestServices } from '../../../test/createTestServices';
 
 async function openSocket({ isRefused = false } = {}) {
   const services = createTestServices();
