@@ -16,4 +16,9 @@ export class FakeShareSheet implements ShareSheet {
   async shareDownload(download: SharedDownload): Promise<void> {
     this.downloads.push(download);
   }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.files.length = 0;
+    this.downloads.length = 0;
+  }
 }

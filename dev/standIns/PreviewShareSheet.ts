@@ -24,4 +24,7 @@ export class PreviewShareSheet implements ShareSheet {
     const { data } = await axios.get<ArrayBuffer>(url, { headers, responseType: 'arraybuffer' });
     await this.shareFile({ ...file, bytes: new Uint8Array(data) });
   }
+
+  /** The preview keeps no copies. */
+  async deleteSharedFiles(): Promise<void> {}
 }

@@ -1,5 +1,5 @@
-import { HttpError, HttpRouter } from '../../test/api/HttpRouter';
 import { ApiClient } from './ApiClient';
+import { HttpError, HttpRouter } from '../../test/api/HttpRouter';
 
 function createClient(httpAdapter, onUnauthorized = jest.fn()) {
   const services = { apiBaseUrl: 'https://api.homestretch.test', httpAdapter };
@@ -41,10 +41,22 @@ test.each([
   await expect(request).rejects.toMatchObject({ code, isPermanent });
 });
 
-test('a captive portal page with status 200 is a retryable failure', async () => {
-  const httpAdapter = async () => ({ status: 200, data: '<html>Log in to the Wi-Fi</html>' });
+/** Answers as React Native's XMLHttpRequest does, whose JSON mode gives null for any other body. */
+function createXhrAdapter(status, text) {
+  return async ({ responseType }) => ({ status, data: responseType === 'json' ? null : text });
+}
 
-  await expect(createClient(httpAdapter).get('/me')).rejects.toMatchObject({ isPermanent: false });
+test.each(['<html>Log in to the Wi-Fi</html>', ''])(
+  'status 200 with the body %j is a retryable failure',
+  async (text) => {
+    const request = createClient(createXhrAdapter(200, text)).get('/me');
+
+    await expect(request).rejects.toMatchObject({ isPermanent: false });
+  },
+);
+
+test('status 204 needs no body', async () => {
+  await expect(createClient(createXhrAdapter(204, '')).delete('/me')).resolves.toBeUndefined();
 });
 
 test('a 401 is reported to the account', async () => {

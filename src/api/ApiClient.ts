@@ -27,7 +27,12 @@ type Call<M extends Method> = <P extends Path<M>>(
 
 interface Authentication {
   token: string;
-  onUnauthorized: () => void;
+  onUnauthorized?: () => void;
+}
+
+/** Throws on anything but JSON, so that a captive portal's "200 OK" is not a successful upload. */
+function parseResponseBody(text: string, _headers: unknown, status?: number): unknown {
+  return status === 204 ? undefined : JSON.parse(text);
 }
 
 /** Calls the server's routes with their generated types. Every failure rejects with an ApiError. */
@@ -47,9 +52,9 @@ export class ApiClient {
       adapter: services.httpAdapter,
       timeout: REQUEST_TIMEOUT_MS,
       headers: authentication && { Authorization: `Bearer ${authentication.token}` },
-      // A captive portal's "200 OK" page must not count as a successful upload.
-      responseType: 'json',
-      transitional: { silentJSONParsing: false },
+      // React Native's own JSON mode turns any other body into null without an error.
+      responseType: 'text',
+      transformResponse: parseResponseBody,
     });
   }
 
@@ -73,7 +78,7 @@ export class ApiClient {
       return (await this.http.request<Body>(config)).data;
     } catch (cause) {
       const error = convertToApiError(cause);
-      if (error.code === 'unauthorized') this.authentication?.onUnauthorized();
+      if (error.code === 'unauthorized') this.authentication?.onUnauthorized?.();
       throw error;
     }
   }

@@ -30,8 +30,9 @@ export class QueryCache {
     const persister = createAsyncStoragePersister({
       key: 'queries',
       storage: {
-        getItem: (key) => this.storage.read<string>(key),
-        // The persister throttles, so a write can arrive after the account was closed or deleted.
+        // An unreadable cache is only fetched again; it must not stop the launch.
+        getItem: (key) => this.storage.read<string>(key).catch(() => null),
+        // The persister throttles, so a write can arrive after the account was closed.
         setItem: async (key, value) => this.stopPersisting && this.storage.write(key, value),
         removeItem: (key) => this.storage.remove(key),
       },

@@ -1,1 +1,2 @@
+export { RenderErrorScreen as ErrorBoundary } from '@/features/navigation/FailureScreens';
 export { RootLayout as default } from '@/features/navigation/RootLayout';

@@ -4,10 +4,19 @@ import { Share } from 'react-native';
 
 import type { ShareSheet } from '@/services/share';
 
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+function deleteSharedDirectory(): void {
+  const directory = getSharedDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /** The receiving app may read a file after the sheet closes, so it stays until the next share. */
 function createSharedFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  deleteSharedDirectory();
+  const directory = getSharedDirectory();
   directory.create();
   return new File(directory, name);
 }
@@ -26,5 +35,8 @@ export const nativeShareSheet: ShareSheet = {
   async shareDownload({ name, mimeType, url, headers }) {
     const file = await File.downloadFileAsync(url, createSharedFile(name), { headers });
     await shareAsync(file.uri, { mimeType });
+  },
+  async deleteSharedFiles() {
+    deleteSharedDirectory();
   },
 };

@@ -15,4 +15,6 @@ export interface ShareSheet {
   shareFile(file: SharedFile): Promise<void>;
   /** Streams the response to disk, so that its size does not matter. */
   shareDownload(download: SharedDownload): Promise<void>;
+  /** Deletes the copies that sharing left on the phone. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -2,14 +2,17 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** JSON values under one key prefix. */
 export class JsonStorage {
+  private isDestroyed = false;
+
   constructor(
     private readonly backend: KeyValueStorage,
     private readonly prefix: string,
+    private readonly parent?: JsonStorage,
   ) {}
 
   /** Returns the storage for the keys under `name/`. */
   createScope(name: string): JsonStorage {
-    return new JsonStorage(this.backend, `${this.prefix}${name}/`);
+    return new JsonStorage(this.backend, `${this.prefix}${name}/`, this);
   }
 
   /** Returns null for a missing key. Rejects when the value is unreadable or is not JSON. */
@@ -18,14 +21,20 @@ export class JsonStorage {
     return text === null ? null : (JSON.parse(text) as Value);
   }
 
-  /** Returns null for a missing or unreadable value, so that one bad record hides no other. */
+  /**
+   * Returns null for a missing or corrupt value. A failed read rejects: it can be transient, and a
+   * caller that took it for a missing value would overwrite or upload the wrong state.
+   */
   read<Value>(key: string): Promise<Value | null> {
-    return this.readOrThrow<Value>(key).catch(() => null);
+    return this.readOrThrow<Value>(key).catch((error: unknown) => {
+      if (error instanceof SyntaxError) return null;
+      throw error;
+    });
   }
 
-  /** Returns one entry per key, in order, by the rules of `read`. */
+  /** Returns one entry per key, null for each unreadable one, so that it hides no other. */
   readMany<Value>(keys: string[]): Promise<(Value | null)[]> {
-    return Promise.all(keys.map((key) => this.read<Value>(key)));
+    return Promise.all(keys.map((key) => this.readOrThrow<Value>(key).catch(() => null)));
   }
 
   write(key: string, value: unknown): Promise<void> {
@@ -33,7 +42,7 @@ export class JsonStorage {
   }
 
   async writeMany(entries: [key: string, value: unknown][]): Promise<void> {
-    if (entries.length === 0) return;
+    if (entries.length === 0 || !this.isWritable()) return;
     await this.backend.multiSet(
       entries.map(([key, value]) => [this.prefix + key, JSON.stringify(value)]),
     );
@@ -54,6 +63,16 @@ export class JsonStorage {
 
   async clear(): Promise<void> {
     await this.remove(...(await this.listKeys()));
+  }
+
+  /** Clears the storage, and discards every later write through it or one of its scopes. */
+  async destroy(): Promise<void> {
+    this.isDestroyed = true;
+    await this.clear();
+  }
+
+  private isWritable(): boolean {
+    return !this.isDestroyed && (this.parent?.isWritable() ?? true);
   }
 }
 

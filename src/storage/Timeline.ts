@@ -65,8 +65,9 @@ export class Timeline<Item extends { id: string }> {
 
   put(items: Item[]): Promise<void> {
     return this.runExclusively(async () => {
-      await this.records.writeMany(items.map((item) => [item.id, item]));
+      // An index entry without its record is skipped; a record without its entry would be lost.
       await this.index.add(items.map((item) => this.createEntry(item)));
+      await this.records.writeMany(items.map((item) => [item.id, item]));
       await this.publishPages(items);
     });
   }
@@ -86,14 +87,15 @@ export class Timeline<Item extends { id: string }> {
   /** Reads only the records that are neither published already nor in `writtenItems`. */
   private async publishPages(writtenItems: Item[] = []): Promise<void> {
     const ids = await this.index.listIds({ limit: this.loadedCount + 1 });
-    const knownItems = new Map(
+    const pageIds = ids.slice(0, this.loadedCount);
+    const itemsById = new Map(
       [...this.store.getState().items, ...writtenItems].map((item) => [item.id, item]),
     );
-    const items = await Promise.all(
-      ids.slice(0, this.loadedCount).map((id) => knownItems.get(id) ?? this.get(id)),
-    );
+    for (const item of await this.getMany(pageIds.filter((id) => !itemsById.has(id)))) {
+      itemsById.set(item.id, item);
+    }
     this.store.setState({
-      items: items.filter((item) => item !== null),
+      items: pageIds.flatMap((id) => itemsById.get(id) ?? []),
       hasMore: ids.length > this.loadedCount,
     });
   }

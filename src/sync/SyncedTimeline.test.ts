@@ -57,3 +57,19 @@ test('a removal that a kill interrupted is completed at the next launch', async 
 
   expect(timeline.store.getState().items).toEqual([]);
 });
+
+test('a kill after any write of an add leaves the record listed at the next launch', async () => {
+  const backend = new MemoryStorage();
+  const timeline = await launchOffline(backend);
+  const backendsAtKill = [];
+  const writeEntries = backend.multiSet.bind(backend);
+  backend.multiSet = (entries) =>
+    writeEntries(entries).then(() => backendsAtKill.push(backend.clone()));
+  await timeline.add(ITEM);
+
+  const timelines = await Promise.all(backendsAtKill.map((clone) => launchOffline(clone)));
+
+  expect(timelines.map(({ store }) => store.getState().items)).toEqual(
+    backendsAtKill.map(() => [ITEM]),
+  );
+});

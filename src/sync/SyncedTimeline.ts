@@ -36,7 +36,7 @@ export interface TimelineObserver<Item> {
   onRemoving?(item: Item): Promise<void>;
 }
 
-interface RestoreState {
+export interface RestoreState {
   /** False until this phone has read the server's history to its end once. */
   isRestored: boolean;
   /** The failure of the latest refresh, or null. */
@@ -53,6 +53,10 @@ export class SyncedTimeline<
   /** A null payload is a deletion. */
   protected readonly uploads: UploadChannel<Item | null>;
   private readonly runRefresh = pLimit(1);
+  /** Keeps the steps of one change apart from those of another. Never held during a request. */
+  private readonly runChange = pLimit(1);
+  /** A response that the server built before a deletion can arrive after it was uploaded. */
+  private readonly removedIds = new Set<string>();
   private revision = 0;
   private isDisposed = false;
 
@@ -75,21 +79,25 @@ export class SyncedTimeline<
   }
 
   /** The upload is stored first, and serves as the write-ahead log for the remaining steps. */
-  async add(item: Item): Promise<void> {
-    await this.uploads.enqueue(item.id, item);
-    await this.addToPhone(item);
+  add(item: Item): Promise<void> {
+    return this.runChange(async () => {
+      await this.uploads.enqueue(item.id, item);
+      await this.addToPhone(item);
+    });
   }
 
-  async remove(item: Item): Promise<void> {
-    await this.uploads.enqueue(item.id, null);
-    await this.removeFromPhone([item]);
+  remove(item: Item): Promise<void> {
+    return this.runChange(async () => {
+      await this.uploads.enqueue(item.id, null);
+      await this.removeFromPhone([item]);
+    });
   }
 
   /** Applies the server's changes. A failure is published in `restoreStore`, not thrown. */
   refresh(): Promise<void> {
     return this.runRefresh(async () => {
       try {
-        await this.completeInterruptedWrites();
+        await this.runChange(() => this.completeInterruptedWrites());
         await this.pullChanges();
         this.restoreStore.setState({ isRestored: true, error: null });
       } catch (error) {
@@ -104,6 +112,7 @@ export class SyncedTimeline<
 
   protected async removeFromPhone(items: Item[]): Promise<void> {
     for (const item of items) {
+      this.removedIds.add(item.id);
       for (const observer of this.observers) await observer.onRemoving?.(item);
     }
     await this.erase(items);
@@ -121,6 +130,7 @@ export class SyncedTimeline<
     const storedItems = await this.getMany(operations.map(({ recordId }) => recordId));
     for (const { recordId, payload } of operations) {
       const storedItem = storedItems.find((item) => item.id === recordId);
+      if (!payload) this.removedIds.add(recordId);
       if (payload && !storedItem) await this.addToPhone(payload);
       if (!payload && storedItem) await this.removeFromPhone([storedItem]);
     }
@@ -131,16 +141,36 @@ export class SyncedTimeline<
     while (hasMore) {
       const changes = await this.options.fetchChanges(this.revision);
       if (this.isDisposed) return;
-      await this.applyChanges(changes);
+      if (changes.revision < this.revision) await this.uploadMissingItems();
+      await this.runChange(() => this.applyChanges(changes));
       await this.options.storage.write(REVISION_KEY, changes.revision);
       this.revision = changes.revision;
       hasMore = changes.hasMore;
     }
   }
 
+  /** A revision falls only when the server was restored from a backup, which lacks later records. */
+  private async uploadMissingItems(): Promise<void> {
+    const serverIds = new Set<string>();
+    let changes: Changes<Item> | undefined;
+    do {
+      changes = await this.options.fetchChanges(changes?.revision ?? 0);
+      changes.items.forEach((item) => serverIds.add(item.id));
+      changes.deletedIds.forEach((id) => serverIds.add(id));
+    } while (changes.hasMore);
+    await this.runChange(async () => {
+      for (const item of await this.listAll()) {
+        if (serverIds.has(item.id) || this.uploads.hasPending(item.id)) continue;
+        await this.uploads.enqueue(item.id, item);
+      }
+    });
+  }
+
   /** Idempotent, because a crash before the revision is stored repeats the page. */
   private async applyChanges({ items, deletedIds }: Changes<Item>): Promise<void> {
-    const restoredItems = items.filter((item) => !this.uploads.hasPending(item.id));
+    const restoredItems = items.filter(
+      ({ id }) => !this.uploads.hasPending(id) && !this.removedIds.has(id),
+    );
     if (restoredItems.length > 0) {
       await this.put(restoredItems);
       for (const observer of this.observers) await observer.onRestored?.(restoredItems);

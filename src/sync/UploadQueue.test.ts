@@ -2,8 +2,8 @@ import { ApiError } from '@/api/ApiError';
 import { systemClock } from '@/services/clock';
 import { JsonStorage } from '@/storage/JsonStorage';
 
-import { MemoryStorage } from '../../test/MemoryStorage';
 import { UploadQueue } from './UploadQueue';
+import { MemoryStorage } from '../../test/MemoryStorage';
 
 const OFFLINE = new ApiError('unreachable', 'Network Error');
 const SERVER_ERROR = new ApiError('server_error', 'Status 500');
@@ -113,4 +113,19 @@ test('enqueueing rejects when the operation cannot be stored', async () => {
   backend.isFailingWrites = true;
 
   await expect(channel.enqueue('a', 'text')).rejects.toThrow('disk is full');
+});
+
+test('an operation enqueued during a pass that several flushes share is sent', async () => {
+  const { channel, queue, send } = await openQueue();
+  send.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
+  await channel.enqueue('a', 'text');
+  await jest.advanceTimersByTimeAsync(500);
+  await channel.enqueue('b', 'text');
+  void queue.flush();
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  await channel.enqueue('c', 'text');
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(channel.hasPending('c')).toBe(false);
 });

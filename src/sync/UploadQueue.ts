@@ -40,6 +40,8 @@ export class UploadQueue {
   private readonly senders = new Map<string, Send<unknown>>();
   private readonly runWrite = pLimit(1);
   private readonly runFlush = pLimit(1);
+  /** The pass that has not started yet, and so covers every operation stored until it does. */
+  private nextPass: Promise<void> | null = null;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
   private cancelRetry: Cancel | null = null;
   private isDisposed = false;
@@ -79,18 +81,8 @@ export class UploadQueue {
 
   /** Sends what is pending and schedules a retry for what fails. Never rejects. */
   flush(): Promise<void> {
-    // A pass that has not started yet will cover this call too.
-    if (this.runFlush.pendingCount > 0) return this.runFlush(() => undefined);
-    return this.runFlush(async () => {
-      this.cancelRetry?.();
-      const isComplete = await this.sendPending();
-      if (isComplete || this.isDisposed) {
-        this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-        return;
-      }
-      this.cancelRetry = this.clock.setTimeout(() => void this.flush(), this.retryDelayMs);
-      this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    });
+    this.nextPass ??= this.runFlush(() => this.runPass());
+    return this.nextPass;
   }
 
   async retryRejected(): Promise<void> {
@@ -107,6 +99,18 @@ export class UploadQueue {
 
   private getOperations(): UploadOperation[] {
     return this.store.getState().operations;
+  }
+
+  private async runPass(): Promise<void> {
+    this.nextPass = null;
+    this.cancelRetry?.();
+    const isComplete = await this.sendPending();
+    if (isComplete || this.isDisposed) {
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      return;
+    }
+    this.cancelRetry = this.clock.setTimeout(() => void this.flush(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
   /** Returns false when an operation needs another attempt. */

@@ -1,4 +1,4 @@
-import { formatRelativeDay, formatShortDate, formatWeekday } from './dates';
+import { formatRelativeDay, formatShortDate, formatTimeOfDay, formatWeekday } from './dates';
 
 const nowMs = new Date(2027, 0, 13, 0, 10).getTime();
 
@@ -19,4 +19,17 @@ test('a day a week ago is named by its date', () => {
 test('only a date in another year shows its year', () => {
   expect(formatShortDate(new Date(2026, 11, 20), nowMs)).toContain('2026');
   expect(formatShortDate(new Date(2027, 0, 2), nowMs)).not.toContain('2027');
+});
+
+test('a time is shown with the offset of its own date', () => {
+  expect(formatTimeOfDay('2026-07-01T06:30:00Z')).toBe(formatTimeOfDay('2027-01-13T07:30:00Z'));
+});
+
+test('formatting a year of dates builds at most one formatter per format', () => {
+  const constructFormatter = jest.spyOn(Intl, 'DateTimeFormat');
+
+  for (let day = 0; day < 365; day += 1) formatRelativeDay(new Date(2027, 0, 13 - day), nowMs);
+
+  expect(constructFormatter.mock.calls.length).toBeLessThanOrEqual(3);
+  constructFormatter.mockRestore();
 });

@@ -3,9 +3,19 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 /** A date, a Unix time in milliseconds or an ISO 8601 timestamp with an offset. */
 type DateInput = Date | number | string;
 
-// Formatters are not cached: a cached one keeps the time zone in which it was created.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Formatters are cached, because Hermes builds each through a slow native call. A cached one keeps
+ * its time zone, so they all use UTC and the date is shifted by the phone's current offset.
+ */
 function formatDate(date: DateInput, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(undefined, options).format(new Date(date));
+  const key = JSON.stringify(options);
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  formatters.set(key, formatter);
+  const instant = new Date(date);
+  return formatter.format(instant.getTime() - instant.getTimezoneOffset() * 60_000);
 }
 
 function getYearOption(date: DateInput, nowMs: number): 'numeric' | undefined {

@@ -1,8 +1,11 @@
 import { parseDecimal, parseInteger, parseWeightKg } from './parsing';
 
-test.each(['93,5', '93.5', ' 93.5\n'])('parseDecimal reads %j as 93.5', (text) => {
-  expect(parseDecimal(text)).toBe(93.5);
-});
+test.each(['93,5', '93.5', ' 93.5\n', '９３．５', '٩٣٫٥', '۹۳٫۵'])(
+  'parseDecimal reads %j as 93.5',
+  (text) => {
+    expect(parseDecimal(text)).toBe(93.5);
+  },
+);
 
 test.each(['', ' ', '.', '-1', '1e3', '1,2,3', '7 2', 'Infinity'])(
   'parseDecimal rejects %j',
@@ -34,4 +37,8 @@ test('a weight out of range names the range in the entered unit', () => {
 
 test('14 pounds in a stone entry are rejected', () => {
   expect(parseWeightKg('9', 'st', '14').error).toBe('Pounds must be less than 14.');
+});
+
+test('a fraction of a stone cannot be combined with pounds', () => {
+  expect(parseWeightKg('11.5', 'st', '5').error).toBe('Enter whole stone, then the pounds.');
 });

@@ -6,9 +6,19 @@ import { convertToKg, LB_PER_STONE } from './conversions';
 export type ParseResult<Value> =
   { value: Value; error?: undefined } | { value?: undefined; error: string };
 
+/** Converts full-width, Arabic and Persian digits, which some keypads type, to ASCII. */
+export function normalizeDigits(text: string): string {
+  // Both Arabic digit ranges start at a multiple of 16.
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 /** Parses a non-negative decimal. Accepts a decimal comma and surrounding spaces. */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.trim().replace(',', '.');
+  const normalizedText = normalizeDigits(text)
+    .trim()
+    .replace(/[,\u066b]/, '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
 }
 
@@ -41,6 +51,8 @@ export function parseWeightKg(
   const amount = parseDecimal(text);
   const pounds = unit === 'st' ? parseRemainder(poundsText) : 0;
   if (amount === null || pounds === null) return { error: 'Enter your weight as a number.' };
+  if (pounds > 0 && !Number.isInteger(amount))
+    return { error: 'Enter whole stone, then the pounds.' };
   if (pounds >= LB_PER_STONE) return { error: `Pounds must be less than ${LB_PER_STONE}.` };
 
   const weight = amount + pounds / LB_PER_STONE;

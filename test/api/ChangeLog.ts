@@ -30,7 +30,9 @@ export class ChangeLog<Item extends { id: string }> {
     this.entries.set(id, { item: null, revision: ++this.revision });
   }
 
-  listChanges(afterRevision = 0): Changes<Item> {
+  /** A client that is ahead, as after a restore from a backup, starts over. */
+  listChanges(clientRevision = 0): Changes<Item> {
+    const afterRevision = clientRevision > this.revision ? 0 : clientRevision;
     const changes = [...this.entries].filter(([, entry]) => entry.revision > afterRevision);
     const page = changes.slice(0, PAGE_SIZE);
     return {

@@ -1,4 +1,3 @@
-import type { BodyRecord } from '@/api/types';
 import type { HealthWeighIn, HealthWorkout } from '@/services/healthStore';
 
 export const START_MS = Date.parse('2025-03-04T18:00:00Z');
@@ -36,20 +35,6 @@ export function createHealthWeighIn(overrides: Partial<HealthWeighIn> = {}): Hea
     weightKg: 80,
     bodyFatPct: 22,
     isManualEntry: false,
-    ...overrides,
-  };
-}
-
-export function createWeighIn(overrides: Partial<BodyRecord> = {}): BodyRecord {
-  return {
-    id: 'weigh-in-1',
-    measuredAt: new Date(START_MS).toISOString(),
-    weightKg: 80,
-    bodyFatPct: 22,
-    muscleKg: null,
-    waterPct: null,
-    bmi: 26.1,
-    source: 'scale',
     ...overrides,
   };
 }

@@ -1,7 +1,7 @@
+import { AuthController } from './AuthController';
 import { SIGN_IN_CODE } from '../../../test/api/UserDirectory';
 import { createTestServices } from '../../../test/createTestServices';
 import { createProfile, createSamples, createWorkout } from '../../../test/factories';
-import { AuthController } from './AuthController';
 
 async function signInAs(services, email = 'sam@homestretch.test') {
   const auth = new AuthController(services);
@@ -103,4 +103,88 @@ test('a profile edit that is waiting to back up survives a refresh', async () =>
   await account.refresh();
 
   expect(account.profile.store.getState().profile.displayName).toBe('New name');
+});
+
+test('an edit changes only its own field of a profile that another phone has changed', async () => {
+  const services = createTestServices();
+  const { account } = await signInAs(services);
+  await account.profile.save(createProfile({ leaderboardOptIn: true }));
+  await jest.advanceTimersByTimeAsync(0);
+  await account.api.put('/me', { body: createProfile({ leaderboardOptIn: false }) });
+
+  await account.profile.save(createProfile({ leaderboardOptIn: true, weightUnit: 'st' }));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect((await account.api.get('/me')).profile).toMatchObject({
+    leaderboardOptIn: false,
+    weightUnit: 'st',
+  });
+});
+
+test('every profile edit made offline reaches the server', async () => {
+  const services = createTestServices();
+  const { account } = await signInAs(services);
+  await account.profile.save(createProfile());
+  await jest.advanceTimersByTimeAsync(0);
+  services.network.setOnline(false);
+  await account.profile.save(createProfile({ weightUnit: 'st' }));
+  await account.profile.save(createProfile({ weightUnit: 'st', distanceUnit: 'mi' }));
+
+  services.network.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect((await account.api.get('/me')).profile).toMatchObject({
+    weightUnit: 'st',
+    distanceUnit: 'mi',
+  });
+});
+
+test('a token from an offline sign-out is revoked at the next launch', async () => {
+  const services = createTestServices();
+  const { auth, account } = await signInAs(services);
+  services.network.setOnline(false);
+  await auth.signOut();
+
+  await relaunchApp(createTestServices({ server: services.server, storage: services.storage }));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(() => services.server.users.authenticate(account.api.authentication.token)).toThrow(
+    'unauthorized',
+  );
+});
+
+test('signing out deletes the files that were shared', async () => {
+  const services = createTestServices();
+  const { auth } = await signInAs(services);
+  await services.share.shareFile({ name: 'ride.fit', mimeType: '', bytes: new Uint8Array() });
+
+  await auth.signOut();
+
+  expect(services.share.files).toEqual([]);
+});
+
+test('a refresh in flight does not schedule the reminder again after sign-out', async () => {
+  const services = createTestServices();
+  const { auth, account } = await signInAs(services);
+  await account.notifications.updateReminder({ isEnabled: true });
+  services.reminders.hasPermission = () => new Promise((resolve) => setTimeout(resolve, 100, true));
+  void account.refresh();
+
+  await auth.signOut();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(services.reminders.store.getState().reminder).toBeNull();
+});
+
+test('two overlapping sign-ins leave one account running', async () => {
+  const services = createTestServices();
+  const auth = new AuthController(services);
+  await Promise.all([1, 2].map(() => auth.verifyCode('sam@homestretch.test', SIGN_IN_CODE)));
+  await jest.advanceTimersByTimeAsync(0);
+  services.server.requests.length = 0;
+
+  services.appState.setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(services.server.requests.filter((request) => request === 'GET /me')).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/api/ApiClient';
@@ -12,10 +13,19 @@ interface ProfileState {
   profile: Profile | null;
 }
 
-/** The member's profile. A change on this phone wins until the server has accepted it. */
+interface ProfileUpload {
+  profile: Profile;
+  changedFields: (keyof Profile)[];
+}
+
+/**
+ * The member's profile. A change on this phone wins until the server has accepted it, but only in
+ * the fields that were changed: the others can be older than another phone's edits.
+ */
 export class ProfileRepository {
   readonly store = createStore<ProfileState>(() => ({ profile: null }));
-  private readonly uploads: UploadChannel<Profile>;
+  private readonly uploads: UploadChannel<ProfileUpload>;
+  private readonly runExclusively = pLimit(1);
 
   /** `signInProfile` is the profile as of sign-in, used until a newer one is stored. */
   constructor(
@@ -24,25 +34,47 @@ export class ProfileRepository {
     uploadQueue: UploadQueue,
     private readonly signInProfile: Profile | null,
   ) {
-    this.uploads = uploadQueue.defineKind('profile', (body: Profile) => api.put('/me', { body }));
+    this.uploads = uploadQueue.defineKind('profile', (upload: ProfileUpload) =>
+      this.sendUpload(upload),
+    );
   }
 
+  /** A pending upload is stored first, so it is the newest state after a kill during `save`. */
   async load(): Promise<void> {
-    const profile = await this.storage.read<Profile>(PROFILE_KEY);
+    const profile =
+      this.getPendingUpload()?.profile ?? (await this.storage.read<Profile>(PROFILE_KEY));
     this.store.setState({ profile: profile ?? this.signInProfile });
   }
 
-  async save(profile: Profile): Promise<void> {
-    await this.uploads.enqueue(PROFILE_KEY, profile);
-    await this.storeProfile(profile);
+  save(profile: Profile): Promise<void> {
+    return this.runExclusively(async () => {
+      const previousProfile = this.store.getState().profile;
+      const pendingFields = this.getPendingUpload()?.changedFields ?? [];
+      const changedFields = (Object.keys(profile) as (keyof Profile)[]).filter(
+        (field) => profile[field] !== previousProfile?.[field] || pendingFields.includes(field),
+      );
+      await this.uploads.enqueue(PROFILE_KEY, { profile, changedFields });
+      await this.storeProfile(profile);
+    });
   }
 
   async refresh(): Promise<void> {
     const stateBefore = this.store.getState();
-    if (this.uploads.hasPending(PROFILE_KEY)) return;
+    if (this.getPendingUpload()) return;
     const { profile } = await this.api.get('/me');
-    const isEdited = this.store.getState() !== stateBefore || this.uploads.hasPending(PROFILE_KEY);
-    if (profile && !isEdited) await this.storeProfile(profile);
+    await this.runExclusively(async () => {
+      if (profile && this.store.getState() === stateBefore) await this.storeProfile(profile);
+    });
+  }
+
+  private getPendingUpload(): ProfileUpload | undefined {
+    return this.uploads.listPending()[0]?.payload;
+  }
+
+  private async sendUpload({ profile, changedFields }: ProfileUpload): Promise<void> {
+    const serverProfile = (await this.api.get('/me')).profile ?? profile;
+    const changes = Object.fromEntries(changedFields.map((field) => [field, profile[field]]));
+    await this.api.put('/me', { body: { ...serverProfile, ...changes } });
   }
 
   private async storeProfile(profile: Profile): Promise<void> {

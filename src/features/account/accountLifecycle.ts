@@ -16,13 +16,24 @@ export interface AccountLifecycle {
   dispose(): void;
 }
 
+/** Rejects, with every module stopped, when one of them fails to load. */
 export async function startModules(
   { appState, network }: Pick<Services, 'appState' | 'network'>,
   uploadQueue: UploadQueue,
   modules: AccountModule[],
 ): Promise<AccountLifecycle> {
-  await uploadQueue.load();
-  for (const accountModule of modules) await accountModule.load?.();
+  function disposeModules(): void {
+    uploadQueue.dispose();
+    [...modules].reverse().forEach((accountModule) => accountModule.dispose?.());
+  }
+
+  try {
+    await uploadQueue.load();
+    for (const accountModule of modules) await accountModule.load?.();
+  } catch (error) {
+    disposeModules();
+    throw error;
+  }
 
   async function refreshModules(): Promise<void> {
     // A module whose refresh fails keeps its stored state until the next trigger.
@@ -42,8 +53,7 @@ export async function startModules(
     refresh: refreshModules,
     dispose() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      uploadQueue.dispose();
-      [...modules].reverse().forEach((accountModule) => accountModule.dispose?.());
+      disposeModules();
     },
   };
 }

@@ -23,6 +23,7 @@ import { createRootStorage, type JsonStorage } from '@/storage/JsonStorage';
 import type { SyncedTimeline } from '@/sync/SyncedTimeline';
 import { UploadQueue } from '@/sync/UploadQueue';
 
+import { AccountDeletion } from './AccountDeletion';
 import { type AccountLifecycle, startModules } from './accountLifecycle';
 import { ProfileRepository } from './ProfileRepository';
 
@@ -35,6 +36,7 @@ export interface Account extends AccountLifecycle {
   queryClient: QueryClient;
   uploadQueue: UploadQueue;
   profile: ProfileRepository;
+  deletion: AccountDeletion;
   devices: DeviceManager;
   workouts: WorkoutRepository;
   bodyRecords: SyncedTimeline<BodyRecord>;
@@ -63,6 +65,7 @@ export async function createAccount(
   const uploadQueue = new UploadQueue(storage.createScope('uploads'), services.clock);
   const queryCache = new QueryCache(storage);
   const profile = new ProfileRepository(storage, api, uploadQueue, user.profile);
+  const deletion = new AccountDeletion(storage, api);
   const devices = new DeviceManager(services, storage.createScope('devices'), api, uploadQueue);
   const workouts = new WorkoutRepository(storage.createScope('workouts'), api, uploadQueue);
   const personalBests = new PersonalBestRepository(storage, workouts);
@@ -111,6 +114,7 @@ export async function createAccount(
   const lifecycle = await startModules(services, uploadQueue, [
     queryCache,
     profile,
+    deletion,
     devices,
     workouts,
     bodyRecords,
@@ -138,6 +142,7 @@ export async function createAccount(
     queryClient: queryCache.client,
     uploadQueue,
     profile,
+    deletion,
     devices,
     workouts,
     bodyRecords,

@@ -40,6 +40,16 @@ describe('trends', () => {
     expect(screen.getByText('Your weigh-ins didn’t load')).toBeOnTheScreen();
   });
 
+  test('a server failure is not reported as being offline', async () => {
+    const { account, services } = await renderBody([createBodyRecord()]);
+    services.server.getFault = () => 'timeout';
+
+    void account.refresh();
+    await advanceTime(0);
+
+    expect(screen.getByText(/We can’t reach Homestretch. Showing the weigh-ins/)).toBeOnTheScreen();
+  });
+
   test('72 kg shows as 11 st 5 lb', async () => {
     await renderBody([createBodyRecord({ weightKg: 72 })], {
       profile: createProfile({ weightUnit: 'st' }),

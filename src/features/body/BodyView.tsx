@@ -1,18 +1,14 @@
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
-import { getErrorMessage } from '@/api/errorMessages';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
-import { Skeleton } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { StateView } from '@/components/StateView';
-import { useAccount, useProfile } from '@/features/account/AccountContext';
+import { useProfile } from '@/features/account/AccountContext';
+import { RestoreBanner, RestorePlaceholder } from '@/features/account/RestoreStatus';
 import { useCurrentTime } from '@/services/useCurrentTime';
 
 import { BODY_METRIC_NAMES, getBodyMetric } from './bodyMetrics';
@@ -27,42 +23,43 @@ const openWeighIn = (): void => router.push('/weigh-in');
 const openWeightEntry = (): void => router.push('/enter-weight');
 
 function EmptyBody(): ReactElement {
-  const { isRestored, error } = useStore(useAccount().bodyRecords.restoreStore);
-  if (!isRestored && !error)
-    return <Skeleton heights={SKELETON_HEIGHTS} label="Restoring your weigh-ins" />;
+  const entryButton = <Button label="Enter weight" variant="secondary" onPress={openWeightEntry} />;
   return (
-    <StateView
-      icon={isRestored ? EQUIPMENT_ICONS.scale : CloudOff}
-      tone={isRestored ? 'accent' : 'warning'}
-      title={isRestored ? 'No weigh-ins yet' : 'Your weigh-ins didn’t load'}
-      message={
-        isRestored
-          ? 'Step on your scale or type in your weight, and watch the trend take shape.'
-          : getErrorMessage(error)
+    <RestorePlaceholder
+      timeline="bodyRecords"
+      skeletonHeights={SKELETON_HEIGHTS}
+      offlineActions={
+        <>
+          <Button label="Weigh in" variant="secondary" onPress={openWeighIn} />
+          {entryButton}
+        </>
       }
-      action={{ label: 'Weigh in', onPress: openWeighIn }}
-    >
-      <Button label="Enter weight" variant="secondary" onPress={openWeightEntry} />
-    </StateView>
+      emptyState={
+        <StateView
+          icon={EQUIPMENT_ICONS.scale}
+          title="No weigh-ins yet"
+          message="Step on your scale or type in your weight, and watch the trend take shape."
+          action={{ label: 'Weigh in', onPress: openWeighIn }}
+        >
+          {entryButton}
+        </StateView>
+      }
+    />
   );
 }
 
 /** The Body section of the Progress tab. */
 export function BodyView(): ReactElement {
-  const { bodyRecords } = useAccount();
   const { weightUnit } = useProfile();
   const nowMs = useCurrentTime();
   const [rangeDays, setRangeDays] = useState(DEFAULT_RANGE_DAYS);
   const records = useTrendRecords(rangeDays, nowMs);
-  const hasRefreshFailed = useStore(bodyRecords.restoreStore, (state) => state.error !== null);
 
   if (records.length === 0) return <EmptyBody />;
   const trendProps = { records, rangeDays, nowMs };
   return (
     <>
-      {hasRefreshFailed && (
-        <Banner variant="offline" message="You’re offline. Showing the weigh-ins on this phone." />
-      )}
+      <RestoreBanner timeline="bodyRecords" />
       <TrendCard
         {...trendProps}
         metric={getBodyMetric('weight', weightUnit)}

@@ -32,12 +32,13 @@ interface RecordRowProps {
 function RecordRow({ record, metric, nowMs, onDelete }: RecordRowProps): ReactElement {
   const operation = useUploadOperation(useAccount().uploadQueue, record.id);
   const dayText = formatRelativeDay(record.measuredAt, nowMs);
+  const uploadText = operation?.rejectionCode ? 'Not backed up' : 'Waiting to back up';
   const sourceText =
     record.source === 'scale' ? `Scale, ${formatTimeOfDay(record.measuredAt)}` : 'Entered by hand';
   return (
     <ListRow
       title={dayText}
-      subtitle={operation ? 'Waiting to back up' : sourceText}
+      subtitle={operation ? uploadText : sourceText}
       trailing={
         <Row>
           <Metric value={metric.formatValue(metric.getValue(record))} size="small" />

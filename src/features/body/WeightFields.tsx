@@ -44,7 +44,9 @@ export function WeightFields({
         label={`${label} unit`}
         options={WEIGHT_UNIT_OPTIONS}
         value={draft.unit}
-        onChange={(unit) => onChange({ ...draft, unit })}
+        onChange={(unit) =>
+          onChange({ ...draft, unit, poundsText: unit === 'st' ? draft.poundsText : '' })
+        }
       />
       {draft.unit === 'st' ? (
         <Column gap="xs">

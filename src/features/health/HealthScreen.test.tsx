@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { HEALTH_DATA_TYPES } from '@/services/healthStore';
 
+import { createBodyRecord } from '../../../test/bodyFactories';
 import { createTestServices } from '../../../test/createTestServices';
 import { createSamples, createWorkout } from '../../../test/factories';
-import { createWeighIn } from '../../../test/health/healthFixtures';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
@@ -194,7 +194,7 @@ describe('sync activity', () => {
       conditions: { failureCount: 4 },
       prepare: async ({ health }) => {
         await health.connect('weighIns');
-        await health.weighIns.onRemoving(createWeighIn());
+        await health.weighIns.onRemoving(createBodyRecord());
       },
     });
     await advanceTime(ALL_RETRIES_MS);

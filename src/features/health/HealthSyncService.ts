@@ -21,7 +21,7 @@ interface AccessState {
 export class HealthSyncService {
   readonly store = createStore<AccessState>(() => ({ access: null, hasAccessError: false }));
   readonly workouts: HealthSyncQueue<WorkoutSession>;
-  /** An observer for the body records: call its `onSaved` and `onRemoving`. */
+  /** Observes the body records. */
   readonly weighIns: HealthSyncQueue<BodyRecord>;
   readonly backfill: HealthBackfill<WorkoutSession>;
 

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 
 import { HEALTH_DATA_TYPES } from '@/services/healthStore';
 
+import { createBodyRecord } from '../../../test/bodyFactories';
 import { createSamples, createWorkout } from '../../../test/factories';
 import { FaultInjectedPhone, STEP_FAULTS } from '../../../test/health/FaultInjectedPhone';
-import { createWeighIn, START_MS } from '../../../test/health/healthFixtures';
+import { START_MS } from '../../../test/health/healthFixtures';
 import { EMPTY_DATA, STORE_HARNESSES } from '../../../test/health/storeHarnesses';
 
 const PROPERTY_OPTIONS = { seed: 20270113, numRuns: 100 };
@@ -37,7 +38,11 @@ const SCENARIOS = [
   },
   {
     category: 'weighIns',
-    item: createWeighIn(),
+    item: createBodyRecord({
+      id: 'weigh-in-1',
+      measuredAt: new Date(START_MS).toISOString(),
+      weightKg: 80,
+    }),
     completeData: {
       ...EMPTY_DATA,
       weightKg: [{ timeMs: START_MS, value: 80 }],

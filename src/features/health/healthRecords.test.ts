@@ -1,8 +1,8 @@
 import { getActiveDurationMs } from '@/services/healthStore';
 
 import { buildHealthWeighIn, buildHealthWorkout, MAX_SERIES_POINT_COUNT } from './healthRecords';
+import { createBodyRecord } from '../../../test/bodyFactories';
 import { createSamples, createWorkout } from '../../../test/factories';
-import { createWeighIn } from '../../../test/health/healthFixtures';
 
 const START_MS = Date.parse('2027-01-12T06:00:00Z');
 const NOW_MS = Date.parse('2027-01-13T09:00:00Z');
@@ -130,21 +130,21 @@ describe('buildHealthWorkout', () => {
 
 describe('buildHealthWeighIn', () => {
   it('uses the offset of the day of the weigh-in, not of today', () => {
-    const weighIn = createWeighIn({ measuredAt: '2026-07-01T22:50:00Z' });
+    const weighIn = createBodyRecord({ measuredAt: '2026-07-01T22:50:00Z' });
     expect(buildHealthWeighIn(weighIn, NOW_MS).utcOffsetMin).toBe(60);
   });
 
   it('clamps a future time to now', () => {
-    const weighIn = createWeighIn({ measuredAt: '2027-01-13T12:00:00Z' });
+    const weighIn = createBodyRecord({ measuredAt: '2027-01-13T12:00:00Z' });
     expect(buildHealthWeighIn(weighIn, NOW_MS).timeMs).toBe(NOW_MS);
   });
 
   it.each([0, 100, null])('omits bodyFatPct=%p', (bodyFatPct) => {
-    expect(buildHealthWeighIn(createWeighIn({ bodyFatPct }), NOW_MS).bodyFatPct).toBeNull();
+    expect(buildHealthWeighIn(createBodyRecord({ bodyFatPct }), NOW_MS).bodyFatPct).toBeNull();
   });
 
   it('marks a manual entry', () => {
-    expect(buildHealthWeighIn(createWeighIn({ source: 'manual' }), NOW_MS).isManualEntry).toBe(
+    expect(buildHealthWeighIn(createBodyRecord({ source: 'manual' }), NOW_MS).isManualEntry).toBe(
       true,
     );
   });

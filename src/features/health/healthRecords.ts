@@ -1,4 +1,10 @@
 import type { BodyRecord, Sample, WorkoutSession } from '@/api/types';
+import { isInRange, SAMPLE_RANGES } from '@/features/recording/recorder/limits';
+import {
+  assignWallClockTimes,
+  listActiveIntervals,
+  type TimedSample,
+} from '@/features/workouts/activeTime';
 import type {
   HealthWeighIn,
   HealthWorkout,
@@ -9,18 +15,15 @@ import type {
 /** One hour at full resolution. It keeps a Health Connect series far below 1 MB per record. */
 export const MAX_SERIES_POINT_COUNT = 3600;
 
-const SERIES_RANGES = {
-  hr: { min: 25, max: 250 },
-  power: { min: 0, max: 3000 },
-  cadence: { min: 0, max: 400 },
-};
-
 export function buildHealthWorkout(
   workout: WorkoutSession,
   samples: Sample[],
   nowMs: number,
 ): HealthWorkout {
-  const activeIntervals = getRecordedIntervals(workout, nowMs);
+  // Health Connect rejects future times, so a workout that ends after `nowMs` (the phone's clock
+  // was set back) is shifted, which keeps its duration.
+  const shiftMs = Math.min(0, Math.floor(nowMs) - Date.parse(workout.endedAt));
+  const activeIntervals = listActiveIntervals(workout, shiftMs);
   const firstInterval = activeIntervals[0];
   const lastInterval = activeIntervals.at(-1);
   if (!firstInterval || !lastInterval) {
@@ -62,36 +65,6 @@ export function buildHealthWeighIn(weighIn: BodyRecord, nowMs: number): HealthWe
   };
 }
 
-/**
- * Returns the sorted intervals outside pauses. Health Connect rejects future times, so a workout
- * that ends after `nowMs` (the phone's clock was set back) is shifted, which keeps its duration.
- */
-function getRecordedIntervals(workout: WorkoutSession, nowMs: number): TimeInterval[] {
-  const shiftMs = Math.min(0, Math.floor(nowMs) - Date.parse(workout.endedAt));
-  const parseInterval = (interval: { startedAt: string; endedAt: string }): TimeInterval => ({
-    startMs: Date.parse(interval.startedAt) + shiftMs,
-    endMs: Date.parse(interval.endedAt) + shiftMs,
-  });
-  const { startMs, endMs } = parseInterval(workout);
-  const pauses = workout.pauseIntervals
-    .map(parseInterval)
-    .filter(hasPositiveLength)
-    .sort((left, right) => left.startMs - right.startMs);
-
-  const intervals: TimeInterval[] = [];
-  let resumeMs = startMs;
-  for (const pause of pauses) {
-    intervals.push({ startMs: resumeMs, endMs: Math.min(pause.startMs, endMs) });
-    resumeMs = Math.max(resumeMs, pause.endMs);
-  }
-  intervals.push({ startMs: resumeMs, endMs });
-  return intervals.filter(hasPositiveLength);
-}
-
-function hasPositiveLength(interval: TimeInterval): boolean {
-  return interval.endMs > interval.startMs;
-}
-
 function listGaps(intervals: TimeInterval[]): TimeInterval[] {
   return intervals.flatMap((interval, index) => {
     const nextInterval = intervals[index + 1];
@@ -99,28 +72,9 @@ function listGaps(intervals: TimeInterval[]): TimeInterval[] {
   });
 }
 
-type TimedSample = Sample & { timeMs: number };
-
-/** Converts `t` (active seconds) to epoch time. Drops repeated `t` and `t` outside the workout. */
-function assignWallClockTimes(samples: Sample[], activeIntervals: TimeInterval[]): TimedSample[] {
-  const uniqueSamples = new Map(samples.map((sample) => [sample.t, sample]));
-  return [...uniqueSamples.values()]
-    .filter((sample) => Number.isInteger(sample.t) && sample.t >= 0)
-    .sort((left, right) => left.t - right.t)
-    .flatMap((sample) => {
-      let offsetMs = sample.t * 1000;
-      for (const { startMs, endMs } of activeIntervals) {
-        if (startMs + offsetMs < endMs) return [{ ...sample, timeMs: startMs + offsetMs }];
-        offsetMs -= endMs - startMs;
-      }
-      return [];
-    });
-}
-
-function buildSeries(samples: TimedSample[], field: keyof typeof SERIES_RANGES): SeriesPoint[] {
-  const { min, max } = SERIES_RANGES[field];
+function buildSeries(samples: TimedSample[], field: keyof typeof SAMPLE_RANGES): SeriesPoint[] {
   const points = samples.flatMap(({ timeMs, [field]: value }) =>
-    typeof value === 'number' && value >= min && value <= max ? [{ timeMs, value }] : [],
+    typeof value === 'number' && isInRange(value, SAMPLE_RANGES[field]) ? [{ timeMs, value }] : [],
   );
   // A machine without the sensor reports a constant zero.
   return points.some((point) => point.value > 0) ? downsampleSeries(points) : [];

@@ -1,12 +1,8 @@
 import { useRouter } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { hasErrorCode } from '@/api/ApiError';
-import { getErrorMessage } from '@/api/errorMessages';
-import { Banner } from '@/components/Banner';
 import { ListScreen } from '@/components/ListScreen';
 import { RowGroupItem } from '@/components/RowGroup';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -14,6 +10,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { StateView } from '@/components/StateView';
 import { useAccount } from '@/features/account/AccountContext';
+import { RestoreBanner, RestorePlaceholder } from '@/features/account/RestoreStatus';
 import { useCurrentTime } from '@/services/useCurrentTime';
 import { spacing } from '@/theme/tokens';
 import { formatMonth } from '@/units/dates';
@@ -46,11 +43,17 @@ export function HistoryList({ title, header }: HistoryListProps): ReactElement {
       listHeader={
         <>
           {header}
-          {items.length > 0 && <RestoreBanner />}
+          {items.length > 0 && <RestoreBanner timeline="workouts" />}
           {items.length > 0 && <WeekCard nowMs={nowMs} />}
         </>
       }
-      emptyState={<EmptyHistory />}
+      emptyState={
+        <RestorePlaceholder
+          timeline="workouts"
+          skeletonHeights={SKELETON_HEIGHTS}
+          emptyState={<EmptyHistory />}
+        />
+      }
       listFooter={
         hasMore ? <Skeleton heights={[ROW_HEIGHT]} label="Loading earlier workouts" /> : null
       }
@@ -77,47 +80,14 @@ function HistoryEntry({
   );
 }
 
-function RestoreBanner(): ReactElement | null {
-  const account = useAccount();
-  const { isRestored, error } = useStore(account.workouts.restoreStore);
-  if (!error)
-    return isRestored ? null : <Banner variant="info" message="Restoring your earlier workouts…" />;
-  const cause = hasErrorCode(error, 'unreachable')
-    ? 'You’re offline.'
-    : 'We can’t reach Homestretch.';
-  return (
-    <Banner
-      variant="offline"
-      message={`${cause} Showing the workouts on this phone.`}
-      action={{ label: 'Retry', onPress: () => void account.refresh() }}
-    />
-  );
-}
-
 function EmptyHistory(): ReactElement {
   const router = useRouter();
-  const account = useAccount();
-  const { isRestored, error } = useStore(account.workouts.restoreStore);
-  if (isRestored) {
-    return (
-      <StateView
-        icon={ChartLine}
-        title="No workouts yet"
-        message="Every workout you finish is saved here, with its charts and personal bests."
-        action={{ label: 'Start a workout', onPress: () => router.navigate('/train') }}
-      />
-    );
-  }
-  if (error) {
-    return (
-      <StateView
-        icon={CloudOff}
-        tone="warning"
-        title="Your history didn’t load"
-        message={getErrorMessage(error)}
-        action={{ label: 'Try again', onPress: () => void account.refresh() }}
-      />
-    );
-  }
-  return <Skeleton heights={SKELETON_HEIGHTS} label="Restoring your workouts" />;
+  return (
+    <StateView
+      icon={ChartLine}
+      title="No workouts yet"
+      message="Every workout you finish is saved here, with its charts and personal bests."
+      action={{ label: 'Start a workout', onPress: () => router.navigate('/train') }}
+    />
+  );
 }

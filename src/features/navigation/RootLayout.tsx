@@ -9,14 +9,16 @@ import { useAppearancePreference } from '@/features/settings/AppearancePreferenc
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { fontAssets } from '@/theme/typography';
 
+import { LoadFailureScreen } from './FailureScreens';
 import { RootStack } from './RootStack';
 
 /** Keeps the splash screen up until the fonts and the phone's stored state are loaded. */
 export function RootLayout(): ReactElement | null {
   const { appearance } = useStore(useAppearancePreference().store);
-  const isAuthLoading = useStore(useAuth().store, (state) => state.isLoading);
+  const auth = useAuth();
+  const loadStatus = useStore(auth.store, (state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = !isAuthLoading && (areFontsLoaded || fontError !== null);
+  const isReady = loadStatus !== 'loading' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -26,7 +28,11 @@ export function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <ThemeProvider appearance={appearance}>
-        <RootStack />
+        {loadStatus === 'failed' ? (
+          <LoadFailureScreen onRetry={() => void auth.load()} />
+        ) : (
+          <RootStack />
+        )}
       </ThemeProvider>
     </GestureHandlerRootView>
   );

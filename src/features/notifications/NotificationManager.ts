@@ -26,6 +26,7 @@ export class NotificationManager {
     isBlocked: false,
   }));
   private isPushTokenSent = false;
+  private isDisposed = false;
 
   constructor(
     private readonly services: Pick<Services, 'push' | 'reminders'>,
@@ -50,12 +51,18 @@ export class NotificationManager {
   async refresh(): Promise<void> {
     const { reminders } = this.services;
     const hasPermission = await reminders.hasPermission();
+    // Signing out has cancelled the reminder, and it must not be scheduled again.
+    if (this.isDisposed) return;
     const { isEnabled, minuteOfDay } = this.store.getState().reminder;
     this.store.setState({ isBlocked: isEnabled && !hasPermission });
     if (isEnabled && hasPermission) await reminders.schedule({ minuteOfDay, ...REMINDER_TEXT });
     else await reminders.cancel();
     // The app works the same without push, so a failure only waits for the next refresh.
     if (hasPermission && !this.isPushTokenSent) this.sendPushToken().catch(() => undefined);
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
   }
 
   private async sendPushToken(): Promise<void> {

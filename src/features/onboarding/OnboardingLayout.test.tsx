@@ -94,3 +94,12 @@ test('a failed save is shown', async () => {
   await pressControl('Start training');
   expect(screen.getByRole('alert')).toHaveTextContent(/weren’t saved/);
 });
+
+test('pounds left behind by a switch of unit do not block the last step', async () => {
+  await renderApp({ profile: null });
+  await completeRequiredSteps();
+  await enterText('Pounds', '5');
+  await pressControl('Kilograms', 'radio');
+  await pressControl('Start training');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});

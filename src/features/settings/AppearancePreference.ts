@@ -12,8 +12,9 @@ export class AppearancePreference {
 
   constructor(private readonly storage: JsonStorage) {}
 
+  /** Keeps the system's appearance when the choice cannot be read. */
   async load(): Promise<void> {
-    const appearance = await this.storage.read<Appearance>(APPEARANCE_KEY);
+    const appearance = await this.storage.read<Appearance>(APPEARANCE_KEY).catch(() => null);
     if (appearance) this.store.setState({ appearance });
   }
 

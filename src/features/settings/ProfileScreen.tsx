@@ -37,8 +37,11 @@ export function ProfileScreen(): ReactElement {
   }, [navigation, status]);
 
   function saveProfile(): void {
-    if (profile) reportSave(account.profile.save(profile).then(() => setStatus('saved')));
-    else setStatus('invalid');
+    if (!profile) return setStatus('invalid');
+    // Feet and inches are rounded, so parsing an untouched height would change it.
+    const isHeightEdited = changes?.heightText !== undefined || changes?.inchesText !== undefined;
+    const { heightCm } = isHeightEdited ? profile : savedProfile;
+    reportSave(account.profile.save({ ...profile, heightCm }).then(() => setStatus('saved')));
   }
 
   const fieldProps = {

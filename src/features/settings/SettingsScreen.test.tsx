@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HttpError } from '../../../test/api/HttpRouter';
 import { createTestServices } from '../../../test/createTestServices';
-import { createSamples, createWorkout } from '../../../test/factories';
-import { pressControl } from '../../../test/interactions';
+import { createProfile, createSamples, createWorkout } from '../../../test/factories';
+import { enterText, pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 async function fetchProfile(account) {
@@ -24,6 +24,16 @@ describe('preferences', () => {
     await pressControl('Stone', 'radio');
 
     expect(await fetchProfile(account)).toMatchObject({ weightUnit: 'st' });
+  });
+
+  test('a new name leaves a height in feet and inches unrounded', async () => {
+    const profile = createProfile({ heightCm: 174, heightUnit: 'ftIn' });
+    const { account } = await renderApp({ url: '/settings/profile', profile });
+
+    await enterText('Display name', 'Samira');
+    await pressControl('Save');
+
+    expect(await fetchProfile(account)).toMatchObject({ displayName: 'Samira', heightCm: 174 });
   });
 
   test('a new goal reaches the server', async () => {

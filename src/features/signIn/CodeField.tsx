@@ -36,7 +36,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
         <TextInput
           aria-label="Six-digit code"
           value={code}
-          onChangeText={(text) => onChange(extractCode(text))}
+          onChangeText={(text) => onChange(extractCode(text, code))}
           autoFocus
           caretHidden
           inputMode="numeric"

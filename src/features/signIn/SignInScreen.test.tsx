@@ -22,7 +22,7 @@ function limitCodeRequests(server, retryAfterSec) {
   server.addRoute('post', '/auth/email/request', () => {
     const response = {
       status: 429,
-      data: { code: 'rate_limited' },
+      data: JSON.stringify({ code: 'rate_limited' }),
       headers: { 'retry-after': String(retryAfterSec) },
     };
     throw new AxiosError('rate limited', AxiosError.ERR_BAD_REQUEST, undefined, null, response);

@@ -1,6 +1,6 @@
 import { ApiError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
-import type { ParseResult } from '@/units/parsing';
+import { normalizeDigits, type ParseResult } from '@/units/parsing';
 import { formatCount, joinQuantity } from '@/units/quantities';
 
 export const CODE_LENGTH = 6;
@@ -15,9 +15,12 @@ export function parseEmail(text: string): ParseResult<string> {
     : { error: 'Enter an address like name@example.com.' };
 }
 
-/** Returns the digits of typed or pasted text, at most `CODE_LENGTH` of them. */
-export function extractCode(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
+/** Returns at most `CODE_LENGTH` digits. A whole code pasted after `previousCode` replaces it. */
+export function extractCode(text: string, previousCode: string): string {
+  const digits = normalizeDigits(text).replace(/\D/g, '');
+  const isCodePasted =
+    digits.startsWith(previousCode) && digits.length >= previousCode.length + CODE_LENGTH;
+  return digits.slice(isCodePasted ? previousCode.length : 0).slice(0, CODE_LENGTH);
 }
 
 /** Returns the seconds that a rate limit still lasts, or null for any other error. */

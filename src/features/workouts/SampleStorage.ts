@@ -34,12 +34,7 @@ export class SampleStorage {
     const manifest = await this.manifests.get(workoutId);
     if (!manifest) return null;
     const chunks = await Promise.all(
-      listChunkKeys(manifest).map((key) =>
-        this.chunks.readOrThrow<Sample[]>(key).catch((error: unknown) => {
-          if (error instanceof SyntaxError) return null;
-          throw error;
-        }),
-      ),
+      listChunkKeys(manifest).map((key) => this.chunks.read<Sample[]>(key)),
     );
     return chunks.flatMap((chunk) => chunk ?? []);
   }

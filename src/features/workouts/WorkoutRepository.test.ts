@@ -1,5 +1,7 @@
+import { ChangeLog } from '../../../test/api/ChangeLog';
 import { createTestServices } from '../../../test/createTestServices';
 import { createSamples, createWorkout } from '../../../test/factories';
+import { failReads } from '../../../test/failReads';
 import { openTestAccount } from '../../../test/openTestAccount';
 
 async function openPhone(options) {
@@ -106,4 +108,48 @@ test('a corrupt chunk of samples does not keep the workout from uploading', asyn
   await jest.advanceTimersByTimeAsync(0);
 
   expect(serverData.samplesById.get(workout.id)).toHaveLength(1_800);
+});
+
+test('a failed read delays the upload instead of sending it without samples', async () => {
+  const { services, serverData, workouts } = await openPhone();
+  const workout = createWorkout();
+  const restoreReads = failReads(services.storage, /manifests\/records/);
+  await workouts.save(workout, createSamples(60));
+  await jest.advanceTimersByTimeAsync(0);
+
+  restoreReads();
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(serverData.samplesById.get(workout.id)).toHaveLength(60);
+});
+
+test('a slow refresh does not bring back a workout that was deleted meanwhile', async () => {
+  const { services, serverData, workouts } = await openPhone();
+  await saveWorkouts(workouts, 1);
+  const changes = serverData.log.listChanges();
+  services.server.addRoute(
+    'get',
+    '/sessions/changes',
+    () => new Promise((resolve) => setTimeout(resolve, 1_000, changes)),
+  );
+  void workouts.refresh();
+
+  await workouts.remove(changes.items[0]);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(workouts.store.getState().items).toEqual([]);
+});
+
+test('workouts that the server lost to an older backup are uploaded again', async () => {
+  const { account, serverData, workouts } = await openPhone();
+  await saveWorkouts(workouts, 3);
+  await account.refresh();
+  const uploadedWorkouts = serverData.log.list();
+  serverData.log = new ChangeLog();
+  serverData.log.add(uploadedWorkouts[0]);
+
+  await account.refresh();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(new Set(serverData.log.list())).toEqual(new Set(uploadedWorkouts));
 });
