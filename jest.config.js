@@ -39,6 +39,6 @@ module.exports = {
   projects: [
     createProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
     // Screens and native adapters differ by platform; plain logic runs once.
-    createProject('android', ['**/*.test.tsx', '**/src/native/**/*.test.ts']),
+    createProject('android', ['**/*.test.tsx', '**/src/native/**/*.test.ts', '!**/*.ios.test.ts']),
   ],
 };
