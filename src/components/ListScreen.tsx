@@ -3,7 +3,7 @@ import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { ScreenFrame, useScreenScrollProps, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenFrame, useScreenScroll, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenHeader';
 import { Column } from './Stack';
 
@@ -33,9 +33,9 @@ export function ListScreen<Item>({
   onEndReached,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
-  const scrollProps = useScreenScrollProps(frameProps);
+  const { scrollProps, isTitleCollapsed } = useScreenScroll(frameProps);
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} isTitleCollapsed={isTitleCollapsed}>
       <FlatList
         {...scrollProps}
         data={items}

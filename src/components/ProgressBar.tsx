@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
+import { getTint, type ColorName } from '@/theme/colors';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -25,18 +25,17 @@ export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarPro
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={styles.track}
+      style={[styles.track, { backgroundColor: getTint(colors[tone]) }]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii }) => ({
+const useStyles = createStyleHook(({ radii }) => ({
   track: {
     height: radii.xs,
     borderRadius: radii.xs,
-    backgroundColor: colors.separator,
     overflow: 'hidden',
   },
   fill: { height: '100%', borderRadius: radii.xs },

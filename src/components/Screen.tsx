@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { ScreenFrame, useScreenScrollProps, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenFrame, useScreenScroll, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenHeader';
 
 /** A scrolling screen. Children are spaced evenly and may use `flexGrow` to fill its height. */
@@ -11,9 +11,9 @@ export function Screen({
   children,
   ...frameProps
 }: ScreenFrameProps & { children?: ReactNode }): ReactElement {
-  const scrollProps = useScreenScrollProps(frameProps);
+  const { scrollProps, isTitleCollapsed } = useScreenScroll(frameProps);
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} isTitleCollapsed={isTitleCollapsed}>
       <ScrollView
         {...scrollProps}
         alwaysBounceVertical={frameProps.onRefresh !== undefined}

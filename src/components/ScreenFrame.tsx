@@ -7,7 +7,12 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { NavigationBar, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenFade } from './ScreenFade';
+import { CollapsedTitleBar, NavigationBar, type ScreenHeaderProps } from './ScreenHeader';
+
+/** Scroll offset at which the large title has left the viewport. */
+const TITLE_COLLAPSE_OFFSET = 44;
+const SCROLL_EVENT_INTERVAL_MS = 32;
 
 export type ScreenFrameProps = ScreenHeaderProps & {
   /** Pinned above the tab bar, the home indicator and the keyboard. */
@@ -21,35 +26,41 @@ export function useBottomMargin(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.lg);
 }
 
+function useIsInTabs(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 function useBottomClearance(): number {
-  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTabs = useIsInTabs();
   return useBottomMargin() + (isInTabs ? sizes.tabBar + spacing.md : 0);
 }
 
-/** Props for the scroll view inside a `ScreenFrame`. */
-export function useScreenScrollProps({
-  backButton,
-  footer,
-  onRefresh,
-}: ScreenFrameProps): ScrollViewProps {
+type ScreenScroll = { scrollProps: ScrollViewProps; isTitleCollapsed: boolean };
+
+/** Connects a `ScreenFrame` to the scroll view inside it. */
+export function useScreenScroll({ backButton, footer, onRefresh }: ScreenFrameProps): ScreenScroll {
   const styles = useStyles();
   const { colors } = useTheme();
   const bottomClearance = useBottomClearance();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
 
   function handleRefresh(): void {
     setIsRefreshing(true);
     void onRefresh?.().finally(() => setIsRefreshing(false));
   }
 
-  return {
+  const scrollProps: ScrollViewProps = {
+    onScroll: ({ nativeEvent }) =>
+      setIsTitleCollapsed(nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET),
+    scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       styles.column,
       {
         flexGrow: 1,
         paddingTop: backButton ? spacing.xs : spacing.lg,
-        paddingBottom: footer ? spacing.xs : bottomClearance,
+        paddingBottom: footer ? spacing.md : bottomClearance,
       },
     ],
     refreshControl: onRefresh && (
@@ -62,17 +73,21 @@ export function useScreenScrollProps({
       />
     ),
   };
+  return { scrollProps, isTitleCollapsed };
 }
 
 /** Safe areas, keyboard avoidance, navigation bar and footer of `Screen` and `ListScreen`. */
 export function ScreenFrame({
   footer,
+  isTitleCollapsed,
   children,
   ...headerProps
-}: ScreenFrameProps & { children: ReactNode }): ReactElement {
+}: ScreenFrameProps & { isTitleCollapsed: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
+  const isInTabs = useIsInTabs();
+  const collapsedTitle = isTitleCollapsed ? headerProps.title : undefined;
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
     // The offset lets the keyboard cover the footer's clearance.
@@ -85,11 +100,17 @@ export function ScreenFrame({
       ]}
     >
       {headerProps.backButton && (
-        <View style={[styles.column, styles.navigationBar]}>
-          <NavigationBar {...headerProps} />
+        <View style={styles.column}>
+          <NavigationBar {...headerProps} title={collapsedTitle} />
         </View>
       )}
-      {children}
+      <View style={styles.viewport}>
+        {children}
+        {collapsedTitle && (
+          <CollapsedTitleBar title={headerProps.backButton ? undefined : collapsedTitle} />
+        )}
+        {(footer || isInTabs) && <ScreenFade height={footer ? spacing.md : bottomClearance} />}
+      </View>
       {footer ? (
         <View style={[styles.column, styles.footer, { paddingBottom: bottomClearance }]}>
           {footer}
@@ -107,6 +128,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     maxWidth: sizes.maxContentWidth,
     paddingHorizontal: spacing.lg,
   },
-  navigationBar: { paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  viewport: { flex: 1 },
+  footer: { gap: spacing.sm },
 }));

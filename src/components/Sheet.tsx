@@ -1,5 +1,6 @@
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +11,8 @@ import { durationsMs, spacing } from '@/theme/tokens';
 import { CardSurfaceContext } from './FieldFrame';
 import type { IconComponent } from './Icon';
 import { IconBadge } from './IconBadge';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 80;
@@ -20,6 +23,7 @@ export type SheetProps = {
   onClose: () => void;
   title: string;
   message?: string;
+  /** Centres the header, for a notice. Without it the header has a close button, for a task. */
   icon?: IconComponent;
   iconTone?: ColorName;
   children?: ReactNode;
@@ -37,6 +41,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -62,17 +67,27 @@ export function Sheet({
         <Pressable
           role="button"
           aria-label="Dismiss"
+          aria-hidden={!icon}
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View style={[styles.panel, slideStyle]}>
+          {!icon && (
+            <Row style={styles.taskHeader}>
+              <Column gap="xxs" flex={1}>
+                <Text variant="heading">{title}</Text>
+                {message && <Text tone="textSecondary">{message}</Text>}
+              </Column>
+              <IconButton icon={X} label="Dismiss" onPress={onClose} />
+            </Row>
+          )}
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
           >
-            <View style={styles.header}>
-              {icon && <IconBadge icon={icon} tone={iconTone} size="large" />}
+            {icon && (<View style={styles.noticeHeader}>
+              {height > width && <IconBadge icon={icon} tone={iconTone} size="large" />}
               <Text variant="heading" align="center">
                 {title}
               </Text>
@@ -81,7 +96,7 @@ export function Sheet({
                   {message}
                 </Text>
               )}
-            </View>
+            </View>)}
             <CardSurfaceContext value>{children}</CardSurfaceContext>
           </ScrollView>
         </Animated.View>
@@ -106,6 +121,7 @@ const useStyles = createStyleHook(({ colors, radii, sizes }) => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  content: { gap: spacing.md, paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
-  header: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  taskHeader: { padding: spacing.xl, paddingBottom: spacing.md },
+  noticeHeader: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
 }));

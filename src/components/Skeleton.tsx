@@ -10,8 +10,12 @@ import Animated, {
 import { createStyleHook } from '@/theme/createStyleHook';
 import { durationsMs, opacities } from '@/theme/tokens';
 
+/** Card heights from which a second line, and a figure, fit. */
+const MIN_DETAIL_HEIGHT = 68;
+const MIN_FIGURE_HEIGHT = 120;
+
 type SkeletonProps = {
-  /** Height of each placeholder block, top to bottom. */
+  /** Height of each placeholder card, top to bottom. */
   heights: readonly number[];
   label?: string;
 };
@@ -35,7 +39,11 @@ export function Skeleton({ heights, label = 'Loading' }: SkeletonProps): ReactEl
       style={[styles.container, pulseStyle]}
     >
       {heights.map((height, index) => (
-        <View key={index} style={[styles.block, { height }]} />
+        <View key={index} style={[styles.card, { height }]}>
+          <View style={[styles.shape, styles.titleLine]} />
+          {height >= MIN_DETAIL_HEIGHT && <View style={[styles.shape, styles.detailLine]} />}
+          {height >= MIN_FIGURE_HEIGHT && <View style={[styles.shape, styles.figure]} />}
+        </View>
       ))}
     </Animated.View>
   );
@@ -43,5 +51,15 @@ export function Skeleton({ heights, label = 'Loading' }: SkeletonProps): ReactEl
 
 const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   container: { gap: spacing.md },
-  block: { borderRadius: radii.md, backgroundColor: colors.inset },
+  card: {
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
+  shape: { borderRadius: radii.sm, backgroundColor: colors.inset },
+  titleLine: { width: '45%', height: spacing.lg },
+  detailLine: { width: '70%', height: spacing.md },
+  figure: { flex: 1, marginTop: spacing.sm },
 }));

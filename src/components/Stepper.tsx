@@ -17,7 +17,8 @@ type StepperProps = {
   onIncrease: () => void;
   canDecrease?: boolean;
   canIncrease?: boolean;
-  size?: 'medium' | 'large';
+  /** `compact` is `medium` with less padding, for a short window. */
+  size?: 'compact' | 'medium' | 'large';
 };
 
 export function Stepper({
@@ -32,7 +33,7 @@ export function Stepper({
   const styles = useStyles();
   const name = label.toLowerCase();
   return (
-    <Card style={styles.stepper}>
+    <Card style={[styles.stepper, size === 'compact' && styles.compact]}>
       <IconButton
         icon={Minus}
         label={`Decrease ${name}`}
@@ -40,7 +41,7 @@ export function Stepper({
         disabled={!canDecrease}
         onPress={onDecrease}
       />
-      <Metric label={label} value={value} size={size} align="center" style={styles.value} />
+      <Metric label={label} value={value} size={size === 'large' ? 'large' : 'medium'} align="center" style={styles.value} />
       <IconButton
         icon={Plus}
         label={`Increase ${name}`}
@@ -54,5 +55,6 @@ export function Stepper({
 
 const useStyles = createStyleHook(({ spacing }) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  compact: { paddingVertical: spacing.xs },
   value: { flex: 1 },
 }));

@@ -7,17 +7,18 @@ import { MAX_CONSTRAINED_FONT_SCALE, type TextVariant } from '@/theme/typography
 
 const HEADING_VARIANTS: readonly TextVariant[] = ['display', 'title', 'heading'];
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['caption', 'label', 'axis'];
-const CONSTRAINED_VARIANTS: readonly TextVariant[] = [
-  'display',
-  'title',
-  'axis',
-  'tab',
-  'numberSmall',
-  'numberMedium',
-  'numberLarge',
-  'numberHuge',
-  'numberHero',
-];
+/** A variant that is not listed follows the system font scale without a limit. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: MAX_CONSTRAINED_FONT_SCALE,
+  title: MAX_CONSTRAINED_FONT_SCALE,
+  axis: MAX_CONSTRAINED_FONT_SCALE,
+  tab: MAX_CONSTRAINED_FONT_SCALE,
+  numberSmall: MAX_CONSTRAINED_FONT_SCALE,
+  numberMedium: MAX_CONSTRAINED_FONT_SCALE,
+  numberLarge: 1,
+  numberHuge: 1,
+  numberHero: 1,
+};
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -32,9 +33,10 @@ export function Text({ variant = 'body', tone, align, style, ...props }: TextPro
   return (
     <NativeText
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={
-        CONSTRAINED_VARIANTS.includes(variant) ? MAX_CONSTRAINED_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Both strategies avoid a single word on the last line.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...props}
     />
