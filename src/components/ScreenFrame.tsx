@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, RefreshControl, View, type ScrollViewProps } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '@/theme/createStyleHook';
+import { getBottomMargin, getTabBarClearance } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -21,18 +22,13 @@ export type ScreenFrameProps = ScreenHeaderProps & {
   onRefresh?: () => Promise<unknown>;
 };
 
-/** Distance from the bottom of the window to the tab bar, or to a screen's last control. */
-export function useBottomMargin(): number {
-  return Math.max(useSafeAreaInsets().bottom, spacing.lg);
-}
-
 function useIsInTabs(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 
 function useBottomClearance(): number {
-  const isInTabs = useIsInTabs();
-  return useBottomMargin() + (isInTabs ? sizes.tabBar + spacing.md : 0);
+  const { bottom } = useSafeAreaInsets();
+  return useIsInTabs() ? getTabBarClearance(bottom) : getBottomMargin(bottom);
 }
 
 type ScreenScroll = { scrollProps: ScrollViewProps; isTitleCollapsed: boolean };

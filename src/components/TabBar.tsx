@@ -7,13 +7,14 @@ import House from 'lucide-react-native/icons/house';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getTint } from '@/theme/colors';
 import { createStyleHook } from '@/theme/createStyleHook';
+import { getBottomMargin } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Icon } from './Icon';
-import { useBottomMargin } from './ScreenFrame';
 import { SelectionIndicator } from './SelectionIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,7 +31,7 @@ const TABS = [
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { scheme } = useTheme();
-  const bottomMargin = useBottomMargin();
+  const bottomMargin = getBottomMargin(useSafeAreaInsets().bottom);
   const selectedIndex = TABS.findIndex((tab) => tab.routeName === state.routes[state.index]?.name);
   return (
     <View style={[styles.container, { bottom: bottomMargin }]}>

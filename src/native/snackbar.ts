@@ -2,12 +2,9 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Snackbar as NativeSnackbar } from 'react-native-snackbar';
 
 import type { Snackbar } from '@/services/snackbar';
-import { sizes, spacing } from '@/theme/tokens';
+import { getTabBarClearance } from '@/theme/layout';
 
-/** Clears the floating tab bar, and a screen's pinned button, which is lower. */
-const MARGIN_BOTTOM = Math.round(
-  (initialWindowMetrics?.insets.bottom ?? 0) + sizes.tabBar + spacing.xxl,
-);
+const MARGIN_BOTTOM = Math.round(getTabBarClearance(initialWindowMetrics?.insets.bottom ?? 0));
 
 export const nativeSnackbar: Snackbar = {
   show({ text, action }) {

@@ -3,14 +3,14 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState 
 
 import type { ScaleReading } from '@/bluetooth/scale/scaleReading';
 import type { WeighInProgress } from '@/bluetooth/scale/WeighIn';
+import { DeviceDial } from '@/components/DeviceDial';
+import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { Column } from '@/components/Stack';
 import { StateView } from '@/components/StateView';
 import { Text } from '@/components/Text';
 import { useAccount, useProfile } from '@/features/account/AccountContext';
 import { useServices } from '@/services/ServicesContext';
 import { formatWeight } from '@/units/quantities';
-
-import { ScaleDial } from './ScaleDial';
 
 const INSTRUCTIONS = {
   connecting: { title: 'Looking for your scale', message: 'Tap it with your foot to wake it.' },
@@ -69,8 +69,11 @@ export function ScaleReader({
   const { title, message } = INSTRUCTIONS[progress.status];
   return (
     <Column gap="xxxl" align="center" justify="center" style={{ flexGrow: 1 }}>
-      <ScaleDial
-        weight={'weightKg' in progress ? formatWeight(progress.weightKg, profile.weightUnit) : null}
+      <DeviceDial
+        icon={EQUIPMENT_ICONS.scale}
+        reading={
+          'weightKg' in progress ? formatWeight(progress.weightKg, profile.weightUnit) : null
+        }
         tone={progress.status === 'outOfRange' ? 'warning' : 'accent'}
       />
       <Column gap="sm" aria-live="polite">

@@ -7,6 +7,7 @@ import { Metric } from '@/components/Metric';
 import { type Option, SegmentedControl } from '@/components/SegmentedControl';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsCompact } from '@/features/live/useIsCompact';
 import { formatRelativeDay, formatShortDate } from '@/units/dates';
 import { joinQuantity } from '@/units/quantities';
 
@@ -21,6 +22,9 @@ const RANGE_OPTIONS: Option<number>[] = [
 ];
 /** The line breaks where no reading was taken for longer than this. */
 const MAX_GAP_MS = 35 * 86_400_000;
+
+/** Leaves room for the weigh-in buttons in a short window. */
+const COMPACT_CHART_HEIGHT = 96;
 
 interface TrendCardProps {
   metric: BodyMetric;
@@ -38,6 +42,7 @@ export function TrendCard({
   nowMs,
   onRangeChange,
 }: TrendCardProps): ReactElement {
+  const isCompact = useIsCompact();
   const { points, dayTicks, change } = buildTrend(records, metric, rangeDays, nowMs);
   const latestRecord = records.find((record) => metric.getValue(record) !== null);
   const dayText = latestRecord && formatRelativeDay(latestRecord.measuredAt, nowMs);
@@ -64,6 +69,7 @@ export function TrendCard({
         formatY={(value) => joinQuantity(metric.formatValue(value))}
         formatYTick={metric.formatTick}
         emptyMessage="No readings in this period"
+        height={isCompact ? COMPACT_CHART_HEIGHT : undefined}
         hasEndDot
       />
       <SegmentedControl

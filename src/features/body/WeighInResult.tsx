@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { Metric } from '@/components/Metric';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useGoBack } from '@/components/useGoBack';
 import { useAccount, useProfile } from '@/features/account/AccountContext';
@@ -67,16 +68,17 @@ export function WeighInResult({
         saveStatus === 'error' ? (
           <Button label="Save again" onPress={onRetrySave} />
         ) : (
-          <>
-            <Button label="Done" onPress={goBack} />
+          <Row align="stretch">
             <Button
               label="Not me"
               variant="secondary"
               disabled={saveStatus !== 'success'}
               isLoading={deletion.isPending}
               onPress={() => deletion.mutate()}
+              style={{ flex: 1 }}
             />
-          </>
+            <Button label="Done" onPress={goBack} style={{ flex: 1 }} />
+          </Row>
         )
       }
     >

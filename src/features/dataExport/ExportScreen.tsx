@@ -81,7 +81,7 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen
       title="Export"
-      subtitle="Everything we hold about you in one ZIP file, as JSON and as spreadsheets."
+      subtitle="Everything we hold about you in one download, with spreadsheets you can open."
       backButton="back"
       footer={footer}
     >

@@ -35,7 +35,15 @@ export function DevicesScreen(): ReactElement {
   return (
     <Screen
       title="Devices"
-      action={<Button label="Add" icon={Plus} size="small" onPress={openScan} />}
+      action={
+        <Button
+          label="Add"
+          icon={Plus}
+          size="small"
+          variant={devices.length === 0 ? 'secondary' : 'primary'}
+          onPress={openScan}
+        />
+      }
       onRefresh={account.refresh}
     >
       {problem && isPermissionAsked && <BluetoothProblemCard {...problem} />}
@@ -45,9 +53,8 @@ export function DevicesScreen(): ReactElement {
           icon={Bluetooth}
           title={hasWatch ? 'No equipment yet' : 'No devices yet'}
           message="Pair a bike, rower, ski trainer, elliptical, dumbbells, heart rate monitor or scale."
-        >
-          <Button label="Find my equipment" variant="secondary" onPress={openScan} />
-        </StateView>
+          action={{ label: 'Find my equipment', onPress: openScan }}
+        />
       )}
       {newestFirstDevices.map((device) => (
         <DeviceCard

@@ -1,10 +1,10 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Weight from 'lucide-react-native/icons/weight';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { IconBadge } from '@/components/IconBadge';
 import { RowGroup } from '@/components/RowGroup';
 import { Column } from '@/components/Stack';
@@ -24,7 +24,12 @@ const CATEGORIES = {
     icon: HeartPulse,
     tone: 'heartRate',
   },
-  weighIns: { title: 'Weigh-ins', subtitle: 'Weight and body fat', icon: Weight, tone: 'scale' },
+  weighIns: {
+    title: 'Weigh-ins',
+    subtitle: 'Weight and body fat',
+    icon: EQUIPMENT_ICONS.scale,
+    tone: 'scale',
+  },
 } as const;
 
 export function HealthSwitches({ access }: { access: HealthAccess }): ReactElement {

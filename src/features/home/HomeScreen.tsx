@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccount, useProfile } from '@/features/account/AccountContext';
 import { useLatestPlan } from '@/features/plans/useLatestPlan';
@@ -70,10 +70,14 @@ export function HomeScreen(): ReactElement {
 function WelcomeCard(): ReactElement {
   return (
     <Card variant="highlight">
-      <IconBadge icon={Bluetooth} size="large" />
+      <Row gap="sm">
+        {EQUIPMENT_KINDS.map((kind) => (
+          <IconBadge key={kind} icon={EQUIPMENT_ICONS[kind]} tone={kind} />
+        ))}
+      </Row>
       <Column gap="xs">
         <Text variant="heading">Pair a device or start free training</Text>
-        <Text tone="textSecondary">Then you’ll find a workout picked for you here every day.</Text>
+        <Text tone="textSecondary">Then we’ll pick a workout each day.</Text>
       </Column>
       <Button label="Pair a device" onPress={() => router.navigate('/devices')} />
       <Button

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Sparkline } from '@/components/charts/Sparkline';
+import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { useProfile } from '@/features/account/AccountContext';
 import { getBodyMetric } from '@/features/body/bodyMetrics';
 import { buildTrend, DEFAULT_RANGE_DAYS } from '@/features/body/trend';
@@ -11,13 +12,26 @@ import { formatRelativeDay } from '@/units/dates';
 import { formatWeight } from '@/units/quantities';
 
 import { HomeTile } from './HomeTile';
+import { PromptTile } from './PromptTile';
 
-export function WeightTile(): ReactElement | null {
+const openBody = (): void => router.navigate('/progress?section=body');
+
+export function WeightTile(): ReactElement {
   const { weightUnit } = useProfile();
   const nowMs = useCurrentTime();
   const records = useTrendRecords(DEFAULT_RANGE_DAYS, nowMs);
   const [latestRecord] = records;
-  if (!latestRecord) return null;
+  if (!latestRecord) {
+    return (
+      <PromptTile
+        icon={EQUIPMENT_ICONS.scale}
+        tone="scale"
+        title="Track weight"
+        caption="By scale or by hand"
+        onPress={openBody}
+      />
+    );
+  }
 
   const metric = getBodyMetric('weight', weightUnit);
   const { points, change } = buildTrend(records, metric, DEFAULT_RANGE_DAYS, nowMs);
@@ -30,7 +44,7 @@ export function WeightTile(): ReactElement | null {
           ? formatRelativeDay(latestRecord.measuredAt, nowMs)
           : `${metric.describeChange(change)} in ${DEFAULT_RANGE_DAYS} days`
       }
-      onPress={() => router.navigate('/progress?section=body')}
+      onPress={openBody}
     >
       {change !== null && <Sparkline points={points} tone="cadence" hasEndDot />}
     </HomeTile>

@@ -2,8 +2,10 @@ import { Redirect, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { DeviceDial } from '@/components/DeviceDial';
+import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Column } from '@/components/Stack';
 import { useAccount } from '@/features/account/AccountContext';
 import { DeviceConnectionCard } from '@/features/devices/DeviceConnectionCard';
 import { useDeviceConnection } from '@/features/devices/useDeviceConnection';
@@ -22,9 +24,16 @@ export function ConnectScreen(): ReactElement {
   if (!setup) return <Redirect href="/" />;
   const equipmentName = DEVICE_KIND_NAMES[setup.equipment].toLowerCase();
   return (
-    <Screen backButton="back" eyebrow={setup.title} title={`Connect your ${equipmentName}`}>
-      <Text tone="textSecondary">Your workout starts as soon as it is connected.</Text>
-      <DeviceConnectionCard connection={connection} />
+    <Screen
+      backButton="back"
+      eyebrow={setup.title}
+      title={`Connect your ${equipmentName}`}
+      subtitle="Your workout starts once it’s connected."
+      footer={<DeviceConnectionCard connection={connection} />}
+    >
+      <Column align="center" justify="center" style={{ flexGrow: 1 }}>
+        <DeviceDial icon={EQUIPMENT_ICONS[setup.equipment]} tone={setup.equipment} />
+      </Column>
     </Screen>
   );
 }

@@ -9,8 +9,6 @@ import { createStyleHook } from '@/theme/createStyleHook';
 
 import type { PlanViewDay } from './planView';
 
-const TONES = { done: 'onFill', missed: 'warning', open: 'accent', upcoming: 'text' } as const;
-
 /** One day of a plan calendar. Without `day` it is a rest day. */
 export function DayMarker({ day }: { day: PlanViewDay | undefined }): ReactElement {
   const styles = useStyles();
@@ -25,9 +23,15 @@ export function DayMarker({ day }: { day: PlanViewDay | undefined }): ReactEleme
   const isPending = status === 'open' || status === 'upcoming';
   const equipmentIcon = EQUIPMENT_ICONS[setup.equipment];
   const icons = { done: Check, missed: X, open: equipmentIcon, upcoming: equipmentIcon };
+  const tones = {
+    done: 'onFill',
+    missed: 'warning',
+    open: 'accent',
+    upcoming: setup.equipment,
+  } as const;
   return (
     <View style={[styles.marker, styles[status]]}>
-      <Icon icon={icons[status]} tone={TONES[status]} size={isPending ? 'iconLarge' : 'icon'} />
+      <Icon icon={icons[status]} tone={tones[status]} size={isPending ? 'iconLarge' : 'icon'} />
     </View>
   );
 }

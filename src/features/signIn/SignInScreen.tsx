@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useAuth } from '@/features/account/AccountContext';
 import { PlatformSignInButton } from '@/features/platformSignIn/PlatformSignInButton';
+import { spacing } from '@/theme/tokens';
 
 import {
   getRetryAfterSec,
@@ -111,7 +112,7 @@ export function SignInScreen(): ReactElement {
       <Logo />
       <Column gap="xxl" justify="flex-end" style={{ flexGrow: 1 }}>
         {artworkHeight > 0 && <SegmentProfile segments={ARTWORK_SEGMENTS} height={artworkHeight} />}
-        <Column gap="sm">
+        <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
           <Text variant="display">Every ride, row and rep counts.</Text>
           <Text tone="textSecondary">Connect your equipment and train at home.</Text>
         </Column>

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
 import { LiveBanners } from '@/features/live/LiveBanners';
 import { LiveClock } from '@/features/live/LiveClock';
 import { MachineMetrics } from '@/features/live/MachineMetrics';
@@ -20,6 +21,10 @@ import { SegmentStatus } from './SegmentStatus';
 import { useLiveVideo } from './useLiveVideo';
 
 const PROFILE_HEIGHTS = { regular: 44, compact: 28 };
+const VIDEO_STYLES = {
+  full: { aspectRatio: 16 / 9, width: '100%' },
+  small: { aspectRatio: 16 / 9, width: '54%' },
+} as const;
 
 /** Live during a class. The player lives here, so that a rotation does not reload the video. */
 export function LiveClass(props: Omit<ClassLayoutProps, 'player'>): ReactElement {
@@ -43,14 +48,14 @@ function PortraitLayout({
   const isCompact = useIsCompact();
   const isDense = isCompact || player !== null;
   const hasSegmentLine = isStrength && !isDense;
-  // With a video in a short window, a pinned control would hide the metrics.
-  const isResistancePinned = !isStrength && !(isCompact && player);
+  // A full-width video would push the metrics, or "Log set", out of the window.
+  const hasSmallVideo = player !== null && (isCompact || isStrength);
   const profileHeight = PROFILE_HEIGHTS[isDense || isStrength ? 'compact' : 'regular'];
   return (
     <Screen
       footer={
         <>
-          {isResistancePinned && <ClassResistance />}
+          {!isStrength && <ClassResistance />}
           {controls}
         </>
       }
@@ -58,26 +63,31 @@ function PortraitLayout({
       {header}
       <LiveBanners />
       {player && (
-        <ClassVideoFrame player={player} hasControls={false} style={{ aspectRatio: 16 / 9 }} />
+        <Row>
+          <ClassVideoFrame
+            player={player}
+            hasControls={false}
+            style={VIDEO_STYLES[hasSmallVideo ? 'small' : 'full']}
+          />
+          {hasSmallVideo && <SegmentStatus layout="stack" accessory={<LiveClock size="small" />} />}
+        </Row>
       )}
-      <LiveClock
-        size={isDense ? 'large' : 'huge'}
-        accessory={hasSegmentLine ? <StrengthTotals /> : <SegmentStatus layout="block" />}
-      />
-      <ClassProgress workoutClass={workoutClass} height={profileHeight} />
+      {!hasSmallVideo && (
+        <>
+          <LiveClock
+            size={isDense ? 'large' : 'huge'}
+            accessory={hasSegmentLine ? <StrengthTotals /> : <SegmentStatus layout="block" />}
+          />
+          <ClassProgress workoutClass={workoutClass} height={profileHeight} />
+        </>
+      )}
       {isStrength ? (
         <>
           {hasSegmentLine && <SegmentStatus layout="line" />}
           <ClassStrengthPanel workoutClass={workoutClass} />
         </>
       ) : (
-        <>
-          <MachineMetrics
-            density={isDense ? 'dense' : 'medium'}
-            cadenceDetail={<CadenceTarget />}
-          />
-          {!isResistancePinned && <ClassResistance />}
-        </>
+        <MachineMetrics density={isDense ? 'dense' : 'medium'} cadenceDetail={<CadenceTarget />} />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Column, Row } from '@/components/Stack';
@@ -8,8 +8,14 @@ import { spacing } from '@/theme/tokens';
 
 import { describeSegmentStatus } from './classTargets';
 
-/** `block` sits beside the clock; `line` spans its parent. */
-export function SegmentStatus({ layout }: { layout: 'block' | 'line' }): ReactElement {
+interface SegmentStatusProps {
+  /** `block` sits beside the clock, `stack` beside a small video; `line` spans its parent. */
+  layout: 'block' | 'stack' | 'line';
+  /** Shown beside the countdown of a `stack`. */
+  accessory?: ReactNode;
+}
+
+export function SegmentStatus({ layout, accessory }: SegmentStatusProps): ReactElement {
   const { name, exercise, countdown, detail } = useLiveWorkout(describeSegmentStatus);
   const align = layout === 'block' ? 'right' : 'left';
 
@@ -41,6 +47,18 @@ export function SegmentStatus({ layout }: { layout: 'block' | 'line' }): ReactEl
     </Text>
   );
 
+  if (layout === 'stack') {
+    return (
+      <Column gap="xxs" flex={1}>
+        {nameText}
+        <Row gap="xs" align="flex-end" justify="space-between">
+          {countdownText}
+          {accessory}
+        </Row>
+        {detailText}
+      </Column>
+    );
+  }
   return layout === 'block' ? (
     <Column gap="xxs" flex={1} style={{ paddingBottom: spacing.xs }}>
       <Row gap="sm" align="baseline" justify="flex-end">

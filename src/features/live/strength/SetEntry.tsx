@@ -13,6 +13,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { LoadUnit } from '@/units/conversions';
 import { formatLoad } from '@/units/quantities';
 
+import { useIsCompact } from '../useIsCompact';
 import { SetSheet } from './SetSheet';
 import { stepLoadKg, type SetValues } from './setValues';
 
@@ -26,6 +27,7 @@ interface SetEntryProps {
 export function SetEntry({ exercise, suggestion, unit }: SetEntryProps): ReactElement {
   const { recording } = useAccount();
   const { snackbar } = useServices();
+  const isCompact = useIsCompact();
   const isFull = useLiveWorkout(({ sets }) => sets.length >= MAX_SET_COUNT);
   const counted = useLiveWorkout(({ equipmentState, countedReps, reportedLoadKg }) =>
     equipmentState === 'connected' || countedReps > 0
@@ -51,7 +53,7 @@ export function SetEntry({ exercise, suggestion, unit }: SetEntryProps): ReactEl
       <Stepper
         label="Reps"
         value={String(reps)}
-        size="large"
+        size={isCompact ? 'compact' : 'large'}
         canDecrease={reps > REPS_RANGE.min}
         canIncrease={reps < REPS_RANGE.max}
         onDecrease={() => setRepsOffset(repsOffset - 1)}
@@ -60,6 +62,7 @@ export function SetEntry({ exercise, suggestion, unit }: SetEntryProps): ReactEl
       <Stepper
         label="Load"
         value={formatLoad(loadKg, unit)}
+        size={isCompact ? 'compact' : 'medium'}
         canDecrease={loadKg > LOAD_RANGE_KG.min}
         canIncrease={loadKg < LOAD_RANGE_KG.max}
         onDecrease={() => setChosenLoadKg(stepLoadKg(loadKg, -1, unit))}

@@ -8,13 +8,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
-import { Metric } from '@/components/Metric';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Quantity } from '@/units/quantities';
 
-const DIAMETER = 260;
+import type { IconComponent } from './Icon';
+import { Metric } from './Metric';
+
+const DIAMETER = 240;
 const TICK_COUNT = 60;
 const TICK_LENGTH = 14;
 const TICK_WIDTH = 3;
@@ -22,16 +23,10 @@ const RADIUS = (DIAMETER - TICK_LENGTH) / 2;
 const TICK_GAP = (2 * Math.PI * RADIUS) / TICK_COUNT - TICK_WIDTH;
 const GLYPH_SIZE = 88;
 
-const ScaleGlyph = EQUIPMENT_ICONS.scale;
+type DeviceDialProps = { icon: IconComponent; tone: ColorName; reading?: Quantity | null };
 
-/** A pulsing ring of ticks around the live weight, or around the scale's glyph before there is one. */
-export function ScaleDial({
-  weight,
-  tone,
-}: {
-  weight: Quantity | null;
-  tone: ColorName;
-}): ReactElement {
+/** A pulsing ring of ticks around a device's reading, or around its glyph before there is one. */
+export function DeviceDial({ icon: Glyph, tone, reading }: DeviceDialProps): ReactElement {
   const { colors, durationsMs, opacities } = useTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -57,10 +52,10 @@ export function ScaleDial({
           />
         </Svg>
       </Animated.View>
-      {weight ? (
-        <Metric value={weight} size="huge" align="center" />
+      {reading ? (
+        <Metric value={reading} size="huge" align="center" />
       ) : (
-        <ScaleGlyph size={GLYPH_SIZE} color={colors[tone]} />
+        <Glyph size={GLYPH_SIZE} color={colors[tone]} />
       )}
     </View>
   );
