@@ -14,6 +14,7 @@ import {
 test.each([
   [72, 'st', '11 st 5 lb'],
   [63.4, 'st', '10 st 0 lb'],
+  [75.98, 'st', '12 st 0 lb'],
   [72, 'lb', '158.7 lb'],
   [80, 'kg', '80.0 kg'],
 ] as const)('a weight of %d kg in %s is "%s"', (weightKg, unit, expected) => {
@@ -47,6 +48,8 @@ test.each([
 
 test.each([
   [9860, 'km', '9.86 km'],
+  [9994, 'km', '9.99 km'],
+  [9995, 'km', '10.0 km'],
   [9999, 'km', '10.0 km'],
   [1609.344, 'mi', '1.00 mi'],
 ] as const)('a distance of %d m in %s is "%s"', (distanceM, unit, expected) => {

@@ -1,10 +1,12 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
+
+import type { WorkoutSession } from '@/api/types';
+import { getUtcOffsetMin } from '@/units/utcOffset';
 
 /** A local date as `YYYY-MM-DD`, whose day runs from 04:00 to 04:00. */
 export type TrainingDate = string;
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 const DAY_START_MIN = 4 * 60;
 
 function formatUtcDate(timeMs: number): TrainingDate {
@@ -14,18 +16,23 @@ function formatUtcDate(timeMs: number): TrainingDate {
 /** `utcOffsetMin` defaults to the offset of the phone's time zone at `timeMs`. */
 export function getTrainingDate(
   timeMs: number,
-  utcOffsetMin = -new Date(timeMs).getTimezoneOffset(),
+  utcOffsetMin = getUtcOffsetMin(timeMs),
 ): TrainingDate {
-  return formatUtcDate(timeMs + (utcOffsetMin - DAY_START_MIN) * MS_PER_MINUTE);
+  return formatUtcDate(timeMs + (utcOffsetMin - DAY_START_MIN) * millisecondsInMinute);
+}
+
+/** The date on which the workout started, in the time zone in which it was recorded. */
+export function getWorkoutDate({ startedAt, utcOffsetMin }: WorkoutSession): TrainingDate {
+  return getTrainingDate(Date.parse(startedAt), utcOffsetMin);
 }
 
 export function addDays(date: TrainingDate, dayCount: number): TrainingDate {
-  return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+  return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: TrainingDate, endDate: TrainingDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Returns local midnight of `date`, for the formatters in `@/units/dates`. */
