@@ -6,6 +6,7 @@ import { createWorkout } from '../../../test/factories';
 import { openTestAccount } from '../../../test/openTestAccount';
 
 const DAY_MS = 86_400_000;
+const ONE_DAY_PLAN = createPlan({ days: createPlan().days.slice(0, 1) });
 
 async function joinPlan({ isOnline = true, plan = createPlan() } = {}) {
   const services = createTestServices();
@@ -106,8 +107,7 @@ test('a new phone restores the enrollment and its done days', async () => {
 });
 
 test('the enrollment completes when its last day is done', async () => {
-  const plan = createPlan({ days: createPlan().days.slice(0, 1) });
-  const { account, uploaded } = await joinPlan({ plan });
+  const { account, uploaded } = await joinPlan({ plan: ONE_DAY_PLAN });
 
   await savePlanWorkout(account, 1);
 
@@ -122,4 +122,93 @@ test('the enrollment completes when its last day is missed', async () => {
   await jest.advanceTimersByTimeAsync(DAY_MS);
 
   expect(getProgress(account).enrollment.state).toBe('completed');
+});
+
+test('a completion by date uploads with the next refresh', async () => {
+  const { account, uploaded } = await joinPlan();
+  jest.setSystemTime(Date.now() + 11 * DAY_MS);
+
+  await account.refresh();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(uploaded).toMatchObject([{ state: 'completed' }]);
+});
+
+test('a phone that was not used does not complete a plan that another phone left', async () => {
+  const { services, account, uploaded } = await joinPlan();
+  account.dispose();
+  uploaded[0].state = 'abandoned';
+  jest.setSystemTime(Date.now() + 11 * DAY_MS);
+
+  const relaunchedAccount = await openTestAccount(services);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(uploaded).toMatchObject([{ state: 'abandoned' }]);
+  expect(getProgress(relaunchedAccount).enrollment.state).toBe('abandoned');
+});
+
+test('a new phone withholds the enrollment until its workouts are restored', async () => {
+  const { services, account } = await joinPlan();
+  await savePlanWorkout(account, 1);
+  const { server } = services;
+  server.getFault = (request) => (request.startsWith('GET /sessions') ? 'timeout' : undefined);
+
+  const newAccount = await openTestAccount(createTestServices({ server }));
+  await newAccount.refresh();
+  expect(getProgress(newAccount)).toBeNull();
+  server.getFault = () => undefined;
+  await newAccount.refresh();
+
+  expect(getProgress(newAccount).linkedWorkouts).toHaveLength(1);
+});
+
+test('deleting the workout that completed a plan reopens the plan', async () => {
+  const { account } = await joinPlan({ plan: ONE_DAY_PLAN });
+
+  await account.workouts.remove(await savePlanWorkout(account, 1));
+  await account.refresh();
+
+  expect(getProgress(account).enrollment.state).toBe('active');
+});
+
+test('a reopened plan can be left', async () => {
+  const { account } = await joinPlan({ plan: ONE_DAY_PLAN });
+  await account.workouts.remove(await savePlanWorkout(account, 1));
+
+  await account.enrollments.leave();
+  await jest.advanceTimersByTimeAsync(0);
+  await account.refresh();
+
+  expect(getProgress(account).enrollment.state).toBe('abandoned');
+});
+
+test('a plan survives a clock that was briefly set ahead', async () => {
+  const { account } = await joinPlan();
+  const correctTimeMs = Date.now();
+  jest.setSystemTime(correctTimeMs + 30 * DAY_MS);
+  await account.refresh();
+
+  jest.setSystemTime(correctTimeMs);
+  await account.refresh();
+
+  expect(getProgress(account).enrollment.state).toBe('active');
+});
+
+test('joining the active plan again changes nothing', async () => {
+  const { account, uploaded } = await joinPlan();
+
+  await account.enrollments.join(createPlan());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(uploaded).toMatchObject([{ state: 'active' }]);
+});
+
+test('rejoining a plan that was left starts with no done days', async () => {
+  const { account } = await joinPlan();
+  await savePlanWorkout(account, 1);
+  await account.enrollments.leave();
+
+  await account.enrollments.join(createPlan());
+
+  expect(getProgress(account).linkedWorkouts).toEqual([]);
 });

@@ -9,12 +9,7 @@ import type { JsonStorage } from '@/storage/JsonStorage';
 import type { UploadChannel, UploadQueue } from '@/sync/UploadQueue';
 
 import { LinkedWorkoutIndex } from './LinkedWorkoutIndex';
-import {
-  buildEnrollment,
-  buildSchedule,
-  isScheduleComplete,
-  type PlanProgress,
-} from './planSchedule';
+import { buildEnrollment, deriveState, type PlanProgress } from './planSchedule';
 import type { TrainingCalendar } from './TrainingCalendar';
 
 const ENROLLMENT_KEY = 'latest';
@@ -29,7 +24,7 @@ interface EnrollmentDependencies {
 }
 
 interface EnrollmentStoreState {
-  /** Null until the member joins a plan. */
+  /** Null until the member joins a plan. Its `state` is derived; see `deriveState`. */
   progress: PlanProgress | null;
 }
 
@@ -50,7 +45,12 @@ export class EnrollmentRepository {
       api.post('/enrollments', { body }),
     );
     workouts.addObserver({
-      onSaved: (workout) => this.applyChange(() => this.index.add([workout])),
+      onSaved: (workout) =>
+        this.applyChange(async () => {
+          await this.index.add([workout]);
+          // A failed write must not fail the workout's save; the next refresh repeats it.
+          if (workout.enrollmentId) await this.saveCompletion().catch(() => undefined);
+        }),
       onRestored: (restoredWorkouts) => this.applyChange(() => this.index.add(restoredWorkouts)),
       onRemoving: (workout) => this.applyChange(() => this.index.remove(workout)),
     });
@@ -63,30 +63,37 @@ export class EnrollmentRepository {
     await this.applyChange();
   }
 
-  /** Leaves any active plan, and starts `plan` on the next training date. */
+  /** Leaves any other active plan, and starts `plan` on the next training date. */
   join(plan: Plan): Promise<void> {
     const { calendar, generateId } = this.dependencies;
     return this.applyChange(async () => {
-      await this.endEnrollment('abandoned');
+      const current = (await this.readProgress())?.enrollment;
+      if (current?.state === 'active' && current.planId === plan.id) return;
+      await this.saveCompletion();
+      await this.abandonEnrollment();
       await this.save(buildEnrollment(generateId(), plan, calendar.today));
     });
   }
 
   leave(): Promise<void> {
-    return this.applyChange(() => this.endEnrollment('abandoned'));
+    return this.applyChange(() => this.abandonEnrollment());
   }
 
   async refresh(): Promise<void> {
+    // Without its workouts, a restored enrollment would show its done days as missed.
+    if (!(await this.restoreWorkouts()) || this.hasPendingUpload()) return;
     const enrollmentBefore = this.enrollment;
-    if (this.hasPendingUpload()) return;
     const enrollments = await this.dependencies.api.get('/enrollments');
     const latest = enrollments.find(({ state }) => state === 'active') ?? enrollments[0];
     if (!latest || this.isDisposed) return;
+    // `doneDays` is derived from this phone's workouts, which include those not yet uploaded.
+    const { doneDays, ...enrollment } = latest;
+    // The server keeps `completed` for an enrollment that was reopened and then abandoned.
+    if (enrollmentBefore?.id === latest.id && enrollmentBefore.state === 'abandoned') return;
     await this.applyChange(async () => {
       if (this.enrollment !== enrollmentBefore) return;
-      // `doneDays` is derived from this phone's workouts, which include those not yet uploaded.
-      const { doneDays, ...enrollment } = latest;
       await this.writeEnrollment(enrollment);
+      await this.saveCompletion();
     });
   }
 
@@ -95,27 +102,43 @@ export class EnrollmentRepository {
     this.unsubscribeFromCalendar?.();
   }
 
-  /** Runs `change`, completes the enrollment if it is due, and publishes the result. */
+  /** Runs `change` and publishes the result. */
   private applyChange(change?: () => Promise<void>): Promise<void> {
     return this.runExclusively(async () => {
-      await change?.();
-      const progress = await this.readProgress();
-      const { today } = this.dependencies.calendar;
-      if (progress && isScheduleComplete(buildSchedule(progress, today))) {
-        // A failed write must not fail a launch or a workout's save; the next change repeats it.
-        await this.endEnrollment('completed').catch(() => undefined);
+      try {
+        await change?.();
+      } finally {
+        this.store.setState({ progress: await this.readProgress() });
       }
-      this.store.setState({ progress: await this.readProgress() });
     });
   }
 
   private async readProgress(): Promise<PlanProgress | null> {
     const { enrollment } = this;
-    return enrollment && { enrollment, linkedWorkouts: await this.index.list(enrollment.id) };
+    if (!enrollment) return null;
+    const linkedWorkouts = await this.index.list(enrollment.id);
+    const state = deriveState({ enrollment, linkedWorkouts }, this.dependencies.calendar.today);
+    return { enrollment: { ...enrollment, state }, linkedWorkouts };
   }
 
-  private async endEnrollment(state: 'abandoned' | 'completed'): Promise<void> {
-    if (this.enrollment?.state === 'active') await this.save({ ...this.enrollment, state });
+  /** Resolves to false if this phone still lacks part of the member's history. */
+  private async restoreWorkouts(): Promise<boolean> {
+    const { workouts } = this.dependencies;
+    if (!workouts.restoreStore.getState().isRestored) await workouts.refresh();
+    return workouts.restoreStore.getState().isRestored;
+  }
+
+  /** Not called for a change of date alone, because another phone may have left the plan. */
+  private async saveCompletion(): Promise<void> {
+    const current = (await this.readProgress())?.enrollment;
+    if (current?.state === 'completed' && this.enrollment?.state === 'active') {
+      await this.save(current);
+    }
+  }
+
+  private async abandonEnrollment(): Promise<void> {
+    const current = (await this.readProgress())?.enrollment;
+    if (current?.state === 'active') await this.save({ ...current, state: 'abandoned' });
   }
 
   private async save(enrollment: EnrollmentUpload): Promise<void> {

@@ -1,11 +1,15 @@
-import { buildSchedule, findDueDay, getCurrentWeek, isScheduleComplete } from './planSchedule';
+import { buildSchedule, deriveState, findDueDay, getCurrentWeek } from './planSchedule';
 import { getTrainingDate } from './trainingDate';
 import { createEnrollment } from '../../../test/catalogue';
 import { createWorkout } from '../../../test/factories';
 
-function buildTestSchedule(today: string, doneDays: number[] = []) {
+function createProgress(doneDays: number[]) {
   const linkedWorkouts = doneDays.map((planDayNumber) => createWorkout({ planDayNumber }));
-  return buildSchedule({ enrollment: createEnrollment(), linkedWorkouts }, today);
+  return { enrollment: createEnrollment(), linkedWorkouts };
+}
+
+function buildTestSchedule(today: string, doneDays: number[] = []) {
+  return buildSchedule(createProgress(doneDays), today);
 }
 
 test('each workout day has a number, a date and a status', () => {
@@ -28,11 +32,11 @@ test.each([
 });
 
 test.each([
-  ['the last day is open', '2027-01-20', [1, 2, 4], false],
-  ['the last day is done', '2027-01-18', [8], true],
-  ['the last day is missed', '2027-01-21', [], true],
-])('completion when %s', (_, today, doneDays, isComplete) => {
-  expect(isScheduleComplete(buildTestSchedule(today, doneDays))).toBe(isComplete);
+  ['the last day is open', '2027-01-20', [1, 2, 4], 'active'],
+  ['the last day is done', '2027-01-18', [8], 'completed'],
+  ['the last day is missed', '2027-01-21', [], 'completed'],
+])('the state when %s', (_, today, doneDays, expectedState) => {
+  expect(deriveState(createProgress(doneDays), today)).toBe(expectedState);
 });
 
 test.each([

@@ -49,19 +49,15 @@ export function buildSchedule(
       const dayNumber = getDayNumber(planDay);
       const date = addDays(enrollment.startDate, dayNumber - 1);
       const workoutId = linkedWorkouts.find(({ planDayNumber }) => planDayNumber === dayNumber)?.id;
-      const status = workoutId ? 'done' : getPendingStatus(enrollment, date, today);
+      const status = workoutId ? 'done' : getPendingStatus(date, today);
       return { dayNumber, date, planDay, status, workoutId };
     })
     .sort((first, second) => first.dayNumber - second.dayNumber);
 }
 
-function getPendingStatus(
-  { state }: EnrollmentUpload,
-  date: TrainingDate,
-  today: TrainingDate,
-): DayStatus {
+function getPendingStatus(date: TrainingDate, today: TrainingDate): DayStatus {
   const ageDays = countDaysBetween(date, today);
-  if (state !== 'active' || ageDays > GRACE_DAY_COUNT) return 'missed';
+  if (ageDays > GRACE_DAY_COUNT) return 'missed';
   return ageDays >= 0 ? 'open' : 'upcoming';
 }
 
@@ -69,8 +65,19 @@ export function countDays(schedule: ScheduledDay[], status: DayStatus): number {
   return schedule.filter((day) => day.status === status).length;
 }
 
-export function isScheduleComplete(schedule: ScheduledDay[]): boolean {
-  return schedule.every(({ status }) => status === 'done' || status === 'missed');
+/**
+ * An enrollment that was not abandoned is complete while every day is done or missed. So deleting
+ * the last workout, or correcting the phone's clock, makes it active again.
+ */
+export function deriveState(
+  progress: PlanProgress,
+  today: TrainingDate,
+): EnrollmentUpload['state'] {
+  if (progress.enrollment.state === 'abandoned') return 'abandoned';
+  const isComplete = buildSchedule(progress, today).every(
+    ({ status }) => status === 'done' || status === 'missed',
+  );
+  return isComplete ? 'completed' : 'active';
 }
 
 /** Returns today's workout day, or on a rest day the oldest open one. */
