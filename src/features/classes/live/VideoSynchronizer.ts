@@ -15,7 +15,8 @@ export class VideoSynchronizer {
     const { player } = this;
     const hasEnded = player.duration > 0 && elapsedSec >= player.duration;
     if (hasEnded || !isRunning) {
-      if (player.playing) player.pause();
+      // `playing` is also false while the player buffers, after which it would start by itself.
+      player.pause();
       return !hasEnded;
     }
     if (player.status !== 'readyToPlay') return true;
