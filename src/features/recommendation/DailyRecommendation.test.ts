@@ -2,8 +2,9 @@ import type { Account } from '@/features/account/createAccount';
 
 import { createClass } from '../../../test/catalogue';
 import { createTestServices } from '../../../test/createTestServices';
-import { createProfile } from '../../../test/factories';
+import { createProfile, createWorkout } from '../../../test/factories';
 import { openTestAccount } from '../../../test/openTestAccount';
+import { mockTimeZone } from '../../../test/timeZone';
 
 async function launchAccount(services = createTestServices()) {
   const account = await openTestAccount(services);
@@ -32,7 +33,7 @@ test('travelling east past 04:00 starts the next date', async () => {
   jest.setSystemTime(new Date('2027-01-13T20:00:00Z'));
   const { account } = await launchAccount();
 
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-540);
+  mockTimeZone('Asia/Tokyo');
   await account.refresh();
 
   expect(getRecommendation(account)?.date).toBe('2027-01-14');
@@ -41,7 +42,7 @@ test('travelling east past 04:00 starts the next date', async () => {
 test('travelling west to before 04:00 keeps the recommendation', async () => {
   const { account } = await launchAccount();
 
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(480);
+  mockTimeZone('America/Los_Angeles');
   await account.refresh();
 
   expect(account.calendar.today).toBe('2027-01-12');
@@ -80,4 +81,22 @@ test('changing the goal changes the recommendation at once', async () => {
   await account.profile.save(createProfile({ goal: 'buildStrength' }));
 
   expect(getRecommendation(account)?.classId).toBe('short-lift');
+});
+
+test('a recommendation from before the restore is replaced after it', async () => {
+  const services = createTestServices();
+  const { server } = services;
+  server.training.classes = [createClass(), createClass({ id: 'medium', level: 2 })];
+  server.getFault = (request) => (request.startsWith('GET /sessions') ? 'timeout' : undefined);
+  const { account } = await launchAccount(services);
+  expect(getRecommendation(account)?.classId).toBe('short-ride');
+  for (const day of [2, 4, 6, 8]) {
+    const workout = createWorkout({ startedAt: `2027-01-0${day}T18:00:00Z` });
+    server.workouts.getForUser(account.userId).log.add(workout);
+  }
+
+  server.getFault = () => undefined;
+  await account.refresh();
+
+  expect(getRecommendation(account)?.classId).toBe('medium');
 });

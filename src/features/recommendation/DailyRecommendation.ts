@@ -42,6 +42,10 @@ export class DailyRecommendation {
     this.subscriptions = [
       catalogue.subscribeToFetches(update),
       ...[calendar, devices, profile, workouts].map(({ store }) => store.subscribe(update)),
+      // A recommendation from before the restore ignored the member's history.
+      workouts.restoreStore.subscribe(({ isRestored }, previous) => {
+        if (isRestored && !previous.isRestored) this.update(null);
+      }),
     ];
     update();
   }
@@ -50,7 +54,8 @@ export class DailyRecommendation {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  private update(): void {
+  /** Keeps `previous` while it is valid. */
+  private update(previous = this.store.getState().recommendation): void {
     const { calendar, catalogue, devices, profile, storage, workouts } = this.dependencies;
     const goal = profile.store.getState().profile?.goal;
     if (!goal) return;
@@ -61,7 +66,6 @@ export class DailyRecommendation {
       deviceKinds: devices.store.getState().devices.map(({ kind }) => kind),
       recentWorkouts: workouts.store.getState().items.slice(0, RECENT_WORKOUT_COUNT),
     };
-    const previous = this.store.getState().recommendation;
     if (previous && isRecommendationValid(previous, inputs)) return;
     const recommendation = recommendByGoal(inputs);
     this.store.setState({ recommendation });

@@ -82,3 +82,74 @@ test('the order of the catalogue has no effect', () => {
 
   expect(recommend({ classes: [...classes].reverse() })).toEqual(recommend({ classes }));
 });
+
+test('doing the recommended class does not change it', () => {
+  const classes = [createClass({ id: 'first' }), createClass({ id: 'second' })];
+  const { classId } = recommend({ classes });
+  const recentWorkouts = [createWorkout({ classId, startedAt: '2027-01-13T08:00:00Z' })];
+
+  expect(recommend({ classes, recentWorkouts }).classId).toBe(classId);
+});
+
+test('the only class for the goal is not repeated on consecutive days', () => {
+  const recentWorkouts = [createWorkout({ classId: 'long-ride', startedAt: YESTERDAY })];
+
+  expect(recommend({ deviceKinds: ['bike'], recentWorkouts }).classId).toBe('intervals');
+});
+
+test.each(['2027-01-13', '2027-01-14'])('building strength prefers dumbbells on %s', (today) => {
+  const classes = [...CLASSES, createClass({ id: 'hills', goals: ['buildStrength'] })];
+
+  expect(recommend({ goal: 'buildStrength', classes, today }).classId).toBe('lift');
+});
+
+describe('levels', () => {
+  const classes = [
+    createClass({ id: 'easy', goals: ['general'] }),
+    createClass({ id: 'hard', level: 3 }),
+  ];
+
+  /** Twelve workouts, `intervalDays` apart, of which the latest is `ageDays` old. */
+  function createHistory({ ageDays = 2, intervalDays = 2, ...overrides } = {}) {
+    return Array.from({ length: 12 }, (_, index) => {
+      const timeMs = Date.now() - (ageDays + index * intervalDays) * 86_400_000;
+      return createWorkout({ startedAt: new Date(timeMs).toISOString(), ...overrides });
+    });
+  }
+
+  test.each([
+    ['a beginner, although it is not for their goal', undefined, 'easy'],
+    ['a regular rider', {}, 'hard'],
+    ['a rider after a long break', { ageDays: 60 }, 'easy'],
+    ['a lifter who is new to cardio', { equipment: 'dumbbell' }, 'easy'],
+    ['a rider after three consecutive days', { ageDays: 1, intervalDays: 1 }, 'easy'],
+  ])('the class for %s', (_, historyOptions, expectedClassId) => {
+    const recentWorkouts = historyOptions ? createHistory(historyOptions) : [];
+
+    const recommendation = recommend({ classes, deviceKinds: ['bike'], recentWorkouts });
+
+    expect(recommendation.classId).toBe(expectedClassId);
+  });
+
+  test('a week has at most two advanced classes', () => {
+    const recommendation = recommend({
+      classes: [...classes, createClass({ id: 'also-hard', level: 3 })],
+      recentWorkouts: createHistory({ classId: 'hard' }),
+    });
+
+    expect(recommendation.classId).toBe('easy');
+  });
+
+  test('an advanced class is followed by a recovery day', () => {
+    const recommendation = recommend({
+      classes: [...classes, createClass({ id: 'also-hard', level: 3 })],
+      deviceKinds: ['bike'],
+      recentWorkouts: createHistory({ ageDays: 1, classId: 'hard' }),
+    });
+
+    expect(recommendation).toMatchObject({
+      classId: 'easy',
+      reason: 'An easier day, to help you recover.',
+    });
+  });
+});

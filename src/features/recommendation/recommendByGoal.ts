@@ -1,11 +1,15 @@
 import type { ClassItem, DeviceKind, Equipment, Goal, WorkoutSession } from '@/api/types';
-import {
-  addDays,
-  countDaysBetween,
-  getTrainingDate,
-  type TrainingDate,
-} from '@/features/plans/trainingDate';
+import { addDays, countDaysBetween, type TrainingDate } from '@/features/plans/trainingDate';
 import { EQUIPMENT_KINDS, EQUIPMENT_TERMS } from '@/units/equipment';
+
+import {
+  EASY_LEVEL,
+  getMaxLevel,
+  isRecoveryDue,
+  listPastWorkouts,
+  MEDIUM_LEVEL,
+  type PastWorkout,
+} from './trainingHistory';
 
 export interface RecommendationInputs {
   today: TrainingDate;
@@ -25,8 +29,8 @@ export interface GoalRecommendation {
   reason: string;
 }
 
-/** The number of recent workouts from which levels 2 and 3 are recommended. */
-const LEVEL_THRESHOLDS = [5, 15];
+/** A class that was done within this period is chosen only when there is no other. */
+const REPEAT_INTERVAL_DAYS = 7;
 const ROTATION_START_DATE = '2000-01-01';
 
 const FREE_MODE_PRIORITIES: Record<Goal, Equipment[]> = {
@@ -43,33 +47,34 @@ const GOAL_REASONS: Record<Goal, string> = {
   general: 'Picked for all-round fitness',
 };
 
-/** Uses the time zone in which the workout was recorded. */
-export function getWorkoutDate({ startedAt, utcOffsetMin }: WorkoutSession): TrainingDate {
-  return getTrainingDate(Date.parse(startedAt), utcOffsetMin);
+type Predicate<Item> = (item: Item) => boolean;
+
+/** Applies each preference in order, and skips one that would leave no item. */
+function applyPreferences<Item>(items: readonly Item[], preferences: Predicate<Item>[]): Item[] {
+  return preferences.reduce(
+    (remaining, isPreferred) =>
+      remaining.some(isPreferred) ? remaining.filter(isPreferred) : remaining,
+    [...items],
+  );
 }
 
-/** Returns the items that match, or all items when none does. */
-function preferMatching<Item>(items: readonly Item[], isMatch: (item: Item) => boolean): Item[] {
-  return items.some(isMatch) ? items.filter(isMatch) : [...items];
+function getHistory({ recentWorkouts, classes, today }: RecommendationInputs): PastWorkout[] {
+  return listPastWorkouts(recentWorkouts, classes, today);
 }
 
-function listYesterdayEquipment({ recentWorkouts, today }: RecommendationInputs): Equipment[] {
-  return recentWorkouts
-    .filter((workout) => getWorkoutDate(workout) === addDays(today, -1))
+function listYesterdayEquipment(inputs: RecommendationInputs): Equipment[] {
+  return getHistory(inputs)
+    .filter(({ ageDays }) => ageDays === 1)
     .map(({ equipment }) => equipment);
 }
 
-/** Prefers equipment that the member has paired or used, and then what was not used yesterday. */
 function listCandidateEquipment(inputs: RecommendationInputs): Equipment[] {
-  const knownKinds = [
-    ...inputs.deviceKinds,
-    ...inputs.recentWorkouts.map(({ equipment }) => equipment),
-  ];
+  const usedEquipment = inputs.recentWorkouts.map(({ equipment }) => equipment);
   const yesterdayEquipment = listYesterdayEquipment(inputs);
-  return preferMatching(
-    preferMatching(EQUIPMENT_KINDS, (equipment) => knownKinds.includes(equipment)),
+  return applyPreferences(EQUIPMENT_KINDS, [
+    (equipment) => inputs.deviceKinds.includes(equipment) || usedEquipment.includes(equipment),
     (equipment) => !yesterdayEquipment.includes(equipment),
-  );
+  ]);
 }
 
 function listCandidateClasses(inputs: RecommendationInputs): ClassItem[] {
@@ -78,17 +83,19 @@ function listCandidateClasses(inputs: RecommendationInputs): ClassItem[] {
 }
 
 function chooseClass(inputs: RecommendationInputs): ClassItem | undefined {
-  const { goal, recentWorkouts, today } = inputs;
-  const goalClasses = preferMatching(listCandidateClasses(inputs), ({ goals }) =>
-    goals.includes(goal),
-  );
-  const memberLevel = 1 + LEVEL_THRESHOLDS.filter((count) => recentWorkouts.length >= count).length;
-  const maxLevel = Math.max(memberLevel, Math.min(...goalClasses.map(({ level }) => level)));
-  const candidates = preferMatching(
-    goalClasses.filter(({ level }) => level <= maxLevel),
-    ({ id, equipment }) =>
-      recentWorkouts.find((workout) => workout.equipment === equipment)?.classId !== id,
-  ).sort((first, second) => (first.id < second.id ? -1 : 1));
+  const { goal, today } = inputs;
+  const history = getHistory(inputs);
+  const candidates = applyPreferences(listCandidateClasses(inputs), [
+    ({ equipment }) => goal !== 'buildStrength' || equipment === 'dumbbell',
+    ({ equipment, level }) => level <= getMaxLevel(history, equipment),
+    // Decides only when every class is above the maximum level.
+    ({ equipment, level }) => level <= getMaxLevel(history, equipment) + 1,
+    ({ equipment, id }) => history.find((past) => past.equipment === equipment)?.classId !== id,
+    ({ goals }) => goals.includes(goal),
+    ({ id }) =>
+      !history.some((past) => past.classId === id && past.ageDays <= REPEAT_INTERVAL_DAYS),
+    ({ equipment, level }) => level >= Math.min(getMaxLevel(history, equipment), MEDIUM_LEVEL),
+  ]).sort((first, second) => (first.id < second.id ? -1 : 1));
   return candidates[countDaysBetween(ROTATION_START_DATE, today) % candidates.length];
 }
 
@@ -99,21 +106,31 @@ function chooseFreeEquipment(inputs: RecommendationInputs): Equipment {
   );
 }
 
-/** Returns the same recommendation for the same inputs. */
-export function recommendByGoal(inputs: RecommendationInputs): GoalRecommendation {
-  const { goal, today } = inputs;
-  const classItem = chooseClass(inputs);
-  const equipment = classItem?.equipment ?? chooseFreeEquipment(inputs);
+function describeReason(
+  inputs: RecommendationInputs,
+  equipment: Equipment,
+  classItem: ClassItem | undefined,
+): string {
+  if (classItem?.level === EASY_LEVEL && isRecoveryDue(getHistory(inputs))) {
+    return 'An easier day, to help you recover.';
+  }
   const yesterdayEquipment = listYesterdayEquipment(inputs);
   const [avoidedEquipment] = yesterdayEquipment.includes(equipment) ? [] : yesterdayEquipment;
-  const isOffGoal = classItem !== undefined && !classItem.goals.includes(goal);
   const reasons = [
-    !isOffGoal && GOAL_REASONS[goal],
+    (classItem?.goals.includes(inputs.goal) ?? true) && GOAL_REASONS[inputs.goal],
     avoidedEquipment &&
       `A change from yesterday’s ${EQUIPMENT_TERMS[avoidedEquipment].workoutNoun}`,
   ].filter(Boolean);
-  const reason = `${reasons.join('. ') || 'Picked for the equipment you have'}.`;
-  return { date: today, goal, equipment, classId: classItem?.id ?? null, reason };
+  return `${reasons.join('. ') || 'Picked for the equipment you have'}.`;
+}
+
+/** Returns the same recommendation for the same inputs. */
+export function recommendByGoal(inputs: RecommendationInputs): GoalRecommendation {
+  const classItem = chooseClass(inputs);
+  const equipment = classItem?.equipment ?? chooseFreeEquipment(inputs);
+  const reason = describeReason(inputs, equipment, classItem);
+  const classId = classItem?.id ?? null;
+  return { date: inputs.today, goal: inputs.goal, equipment, classId, reason };
 }
 
 /** A stored recommendation is kept for its whole date, unless it no longer fits the member. */

@@ -3,9 +3,10 @@ import { createClassSetup } from '@/features/classes/classSetup';
 import { createFreeSetup } from '@/features/freeMode/freeWorkout';
 import { findDueDay } from '@/features/plans/planSchedule';
 import type { PlanView, PlanViewDay } from '@/features/plans/planView';
+import { getWorkoutDate } from '@/features/plans/trainingDate';
 import type { WorkoutSetup } from '@/features/recording/workoutSetup';
 
-import { getWorkoutDate, type GoalRecommendation } from './recommendByGoal';
+import type { GoalRecommendation } from './recommendByGoal';
 
 const FREE_TARGET = { kind: 'time', value: 20 * 60 } as const;
 
@@ -44,8 +45,8 @@ export function getGoalWorkout(
   const doneWorkout = recentWorkouts.find(
     (workout) =>
       getWorkoutDate(workout) >= date &&
-      workout.equipment === equipment &&
-      workout.classId === classId,
+      workout.equipment === setup.equipment &&
+      workout.classId === (classItem?.id ?? null),
   );
   return {
     kind: 'goal',
