@@ -24,12 +24,17 @@ function getYearOption(date: DateInput, nowMs: number): 'numeric' | undefined {
 
 /** "07:12" or "7:12 AM", by locale. */
 export function formatTimeOfDay(date: DateInput): string {
-  return formatDate(date, { hour: 'numeric', minute: '2-digit' });
+  return formatDate(date, { timeStyle: 'short' });
 }
 
 /** "Monday". */
 export function formatWeekday(date: DateInput): string {
   return formatDate(date, { weekday: 'long' });
+}
+
+/** "M". */
+export function formatWeekdayInitial(date: DateInput): string {
+  return formatDate(date, { weekday: 'narrow' });
 }
 
 /** "8 Jan", with the year when it differs from that of `nowMs`. */

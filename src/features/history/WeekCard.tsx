@@ -6,7 +6,7 @@ import { BarChart } from '@/components/charts/BarChart';
 import { Metric } from '@/components/Metric';
 import { Row } from '@/components/Stack';
 import { useAccount, useProfile } from '@/features/account/AccountContext';
-import { formatWeekday } from '@/units/dates';
+import { formatWeekday, formatWeekdayInitial } from '@/units/dates';
 import { formatDistance, formatDuration, formatNumber, joinQuantity } from '@/units/quantities';
 
 import { summarizeWeek } from './weekSummary';
@@ -37,7 +37,7 @@ export function WeekCard({ nowMs }: { nowMs: number }): ReactElement {
       </Row>
       <BarChart
         bars={week.days.map(({ date, durationSec, isToday }) => ({
-          label: formatWeekday(date).charAt(0),
+          label: formatWeekdayInitial(date),
           value: durationSec,
           isCurrent: isToday,
         }))}

@@ -9,9 +9,10 @@ import { Metric } from '@/components/Metric';
 import { StatusDot } from '@/components/StatusDot';
 import { Text } from '@/components/Text';
 import { useAccount, useProfile } from '@/features/account/AccountContext';
+import { formatWorkoutResult } from '@/features/summary/workoutTotals';
 import { useUploadOperation } from '@/sync/useUploadOperation';
 import { formatRelativeDay } from '@/units/dates';
-import { formatCount, formatDistance, formatDuration, joinQuantity } from '@/units/quantities';
+import { formatDuration, joinQuantity } from '@/units/quantities';
 
 export function WorkoutRow({
   workout,
@@ -24,10 +25,6 @@ export function WorkoutRow({
   const { distanceUnit } = useProfile();
   const operation = useUploadOperation(useAccount().uploadQueue, workout.id);
   const { equipment } = workout;
-  const result =
-    equipment === 'dumbbell'
-      ? formatCount(workout.reps ?? 0, 'rep')
-      : formatDistance(workout.distanceM, distanceUnit);
   return (
     <ListRow
       leading={<IconBadge icon={EQUIPMENT_ICONS[equipment]} tone={equipment} />}
@@ -43,7 +40,7 @@ export function WorkoutRow({
             ))}
         </>
       }
-      trailing={<Metric size="small" value={result} />}
+      trailing={<Metric size="small" value={formatWorkoutResult(workout, distanceUnit)} />}
       onPress={() => router.push(`/workouts/${workout.id}`)}
     />
   );

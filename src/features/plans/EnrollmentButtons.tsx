@@ -8,22 +8,21 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/features/account/AccountContext';
+import { useSaveReporter } from '@/features/settings/useSaveReporter';
 import { useServices } from '@/services/ServicesContext';
-
-const SAVE_FAILED_TEXT = 'We couldn’t save that. Free up some space on your phone and try again.';
 
 export function JoinButton({ plan }: { plan: Plan }): ReactElement {
   const { enrollments } = useAccount();
   const { snackbar } = useServices();
+  const reportSave = useSaveReporter();
   const enrollment = useStore(enrollments.store, ({ progress }) => progress?.enrollment);
   const [isConfirming, setIsConfirming] = useState(false);
   const isRepeat = enrollment?.planId === plan.id && enrollment.state === 'completed';
 
   function joinPlan(): void {
     setIsConfirming(false);
-    enrollments.join(plan).then(
-      () => snackbar.show({ text: 'You’re in. Day 1 is tomorrow.' }),
-      () => snackbar.show({ text: SAVE_FAILED_TEXT }),
+    reportSave(
+      enrollments.join(plan).then(() => snackbar.show({ text: 'You’re in. Day 1 is tomorrow.' })),
     );
   }
 
@@ -53,12 +52,12 @@ export function JoinButton({ plan }: { plan: Plan }): ReactElement {
 
 export function LeaveButton({ planTitle }: { planTitle: string }): ReactElement {
   const { enrollments } = useAccount();
-  const { snackbar } = useServices();
+  const reportSave = useSaveReporter();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function leavePlan(): void {
     setIsConfirming(false);
-    enrollments.leave().catch(() => snackbar.show({ text: SAVE_FAILED_TEXT }));
+    reportSave(enrollments.leave());
   }
 
   return (

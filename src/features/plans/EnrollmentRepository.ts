@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/api/ApiClient';
-import type { EnrollmentUpload, Plan } from '@/api/types';
+import type { EnrollmentUpload, Plan, WorkoutSession } from '@/api/types';
 import type { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Cancel } from '@/services/clock';
 import type { JsonStorage } from '@/storage/JsonStorage';
@@ -45,12 +45,7 @@ export class EnrollmentRepository {
       api.post('/enrollments', { body }),
     );
     workouts.addObserver({
-      onSaved: (workout) =>
-        this.applyChange(async () => {
-          await this.index.add([workout]);
-          // A failed write must not fail the workout's save; the next refresh repeats it.
-          if (workout.enrollmentId) await this.saveCompletion().catch(() => undefined);
-        }),
+      onSaved: (workout) => this.linkWorkout(workout),
       onRestored: (restoredWorkouts) => this.applyChange(() => this.index.add(restoredWorkouts)),
       onRemoving: (workout) => this.applyChange(() => this.index.remove(workout)),
     });
@@ -58,7 +53,10 @@ export class EnrollmentRepository {
 
   async load(): Promise<void> {
     const { calendar, storage } = this.dependencies;
-    this.unsubscribeFromCalendar = calendar.store.subscribe(() => void this.applyChange());
+    this.unsubscribeFromCalendar = calendar.store.subscribe(() => {
+      // After a failed read, the next refresh publishes the progress.
+      this.applyChange().catch(() => undefined);
+    });
     this.enrollment = await storage.read<EnrollmentUpload>(ENROLLMENT_KEY);
     await this.applyChange();
   }
@@ -100,6 +98,15 @@ export class EnrollmentRepository {
   dispose(): void {
     this.isDisposed = true;
     this.unsubscribeFromCalendar?.();
+  }
+
+  private async linkWorkout(workout: WorkoutSession): Promise<void> {
+    if (!workout.enrollmentId) return;
+    await this.applyChange(async () => {
+      await this.index.add([workout]);
+      // A failed write must not fail the workout's save; the next refresh repeats it.
+      await this.saveCompletion().catch(() => undefined);
+    });
   }
 
   /** Runs `change` and publishes the result. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { formatWeekday } from '@/units/dates';
+import { formatWeekdayInitial } from '@/units/dates';
 
 import { DayMarker } from './DayMarker';
 import { STATUS_NAMES } from './planLabels';
@@ -52,7 +52,7 @@ export function PlanCalendar({ plan, weeks, onSelectDay }: PlanCalendarProps): R
               align="center"
               style={styles.weekday}
             >
-              {formatWeekday(convertToLocalTimeMs(date)).slice(0, 1).toUpperCase()}
+              {formatWeekdayInitial(convertToLocalTimeMs(date))}
             </Text>
           );
         })}

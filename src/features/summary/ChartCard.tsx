@@ -32,6 +32,7 @@ export function ChartCard({ workout }: { workout: WorkoutSession }): ReactElemen
     queryKey: ['samples', workout.id],
     queryFn: () => workouts.getSamples(workout.id),
     gcTime: 0,
+    staleTime: Infinity,
   });
 
   if (!samples) {

@@ -62,6 +62,8 @@ export function NewBestsCard({ bests }: { bests: PersonalBest[] }): ReactElement
     const [current, previous] = [best.value, best.previousValue].map((value) =>
       joinQuantity(formatResult(best, value, profile)),
     );
+    // A gain below the displayed precision would read "9.86 km, up from 9.86 km".
+    if (current === previous) return [];
     const title = getCategoryTexts(best).newBestTitle;
     return [{ title, detail: `${current}, up from ${previous}` }];
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { HttpError } from '../../../test/api/HttpRouter';
 import { createTestServices } from '../../../test/createTestServices';
@@ -207,4 +207,18 @@ describe('deletion', () => {
 test('an unknown workout is explained', async () => {
   await renderApp({ url: '/workouts/unknown' });
   expect(await screen.findByText('Workout not found')).toBeOnTheScreen();
+});
+
+test('a gain too small to display is not announced as a best', async () => {
+  await renderSummary(
+    { distanceM: 9_862 },
+    { history: [createWorkout({ startedAt: LAST_WEEK, distanceM: 9_860 })] },
+  );
+  expect(screen.queryByText('New best distance')).toBeNull();
+});
+
+test('an open Summary follows a change of units', async () => {
+  const { account } = await renderSummary();
+  await act(() => account.profile.save(createProfile({ distanceUnit: 'mi' })));
+  expect(screen.getByLabelText('Distance: 6.13 mi')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { buildShareText } from './workoutTotals';
+import { buildShareText, listTotals } from './workoutTotals';
 import { createProfile, createWorkout } from '../../../test/factories';
 
 test('the shared text lists the totals that have a value', () => {
@@ -11,4 +11,13 @@ test('the shared text lists the totals that have a value', () => {
     'Avg power: 177 W',
     'Recorded with Homestretch',
   ]);
+});
+
+test('a workout without load has no volume', () => {
+  const strengthSets = [{ exercise: 'Push-up', reps: 15, loadKg: 0 }];
+  const totals = listTotals(
+    createWorkout({ equipment: 'dumbbell', strengthSets }),
+    createProfile(),
+  );
+  expect(totals.slice(0, 3).map(({ label }) => label)).toEqual(['Time', 'Sets', 'Reps']);
 });

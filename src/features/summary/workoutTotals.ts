@@ -1,9 +1,10 @@
-import type { Profile, WorkoutSession } from '@/api/types';
+import type { DistanceUnit, Profile, WorkoutSession } from '@/api/types';
 import type { ColorName } from '@/theme/colors';
 import { convertFromKg, getLoadUnit } from '@/units/conversions';
 import { DEVICE_KIND_NAMES, EQUIPMENT_TERMS } from '@/units/equipment';
 import {
   formatClock,
+  formatCount,
   formatDistance,
   formatNumber,
   formatPace,
@@ -25,8 +26,9 @@ interface Total {
 function listStrengthTotals(workout: WorkoutSession, { weightUnit }: UnitPreferences): Total[] {
   const loadUnit = getLoadUnit(weightUnit);
   const volumeKg = workout.strengthSets.reduce((sum, set) => sum + set.reps * set.loadKg, 0);
+  const volume = formatNumber(convertFromKg(volumeKg, loadUnit), loadUnit);
   return [
-    { label: 'Volume', value: formatNumber(convertFromKg(volumeKg, loadUnit), loadUnit) },
+    ...(volumeKg > 0 ? [{ label: 'Volume', value: volume }] : []),
     { label: 'Sets', value: formatNumber(workout.sets ?? 0) },
     { label: 'Reps', value: formatNumber(workout.reps ?? 0) },
   ];
@@ -60,6 +62,13 @@ export function listTotals(workout: WorkoutSession, units: UnitPreferences): Tot
       .filter(({ value }) => value !== null)
       .map(({ label, value, unit, tone }) => ({ label, value: formatNumber(value, unit), tone })),
   ];
+}
+
+/** The one figure that represents a workout in a list: its reps or its distance. */
+export function formatWorkoutResult(workout: WorkoutSession, distanceUnit: DistanceUnit): Quantity {
+  return workout.equipment === 'dumbbell'
+    ? formatCount(workout.reps ?? 0, 'rep')
+    : formatDistance(workout.distanceM, distanceUnit);
 }
 
 /** Returns null when the calories are the machine's own count. */
