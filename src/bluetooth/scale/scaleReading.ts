@@ -1,3 +1,5 @@
+import { isInRange, roundTo, type Range } from '@/units/numbers';
+
 import type { Measurement } from '../measurement';
 
 /** The result of a weigh-in. A composition value is null when it is missing or implausible. */
@@ -12,15 +14,8 @@ const PLAUSIBLE_FAT_PCT = { min: 2, max: 75 };
 const PLAUSIBLE_MUSCLE_PCT = { min: 10, max: 95 };
 const PLAUSIBLE_WATER_PCT = { min: 20, max: 80 };
 
-function keepIfPlausible(
-  value: number | undefined,
-  { min, max }: { min: number; max: number },
-): number | null {
-  return value !== undefined && value >= min && value <= max ? value : null;
-}
-
-function roundTo(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
+function keepIfPlausible(value: number | undefined, range: Range): number | null {
+  return value !== undefined && isInRange(value, range) ? value : null;
 }
 
 export function createScaleReading(weightKg: number, composition: Measurement): ScaleReading {

@@ -1,3 +1,5 @@
+import { normalizeLine } from '@/units/normalizeLine';
+
 export const MAX_DEVICE_NAME_LENGTH = 60;
 export const MAX_MODEL_LENGTH = 100;
 
@@ -6,6 +8,5 @@ export const MAX_MODEL_LENGTH = 100;
  * `maxLength` characters. Returns null when nothing remains.
  */
 export function cleanDeviceText(text: string | null, maxLength: number): string | null {
-  const line = (text ?? '').replace(/[\p{Cc}\s]+/gu, ' ').trim();
-  return [...line].slice(0, maxLength).join('').trim() || null;
+  return [...normalizeLine(text ?? '')].slice(0, maxLength).join('').trim() || null;
 }

@@ -1,7 +1,7 @@
 import { useAccount } from '@/features/account/AccountContext';
-import { roundTo } from '@/features/recording/recorder/limits';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 import { useServices } from '@/services/ServicesContext';
+import { roundTo } from '@/units/numbers';
 import { formatNumber, type Quantity } from '@/units/quantities';
 
 /** Levels are displayed as whole numbers, so a smaller step would show no change. */

@@ -8,9 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { MAX_EXERCISE_NAME_LENGTH } from '@/features/recording/recorder/limits';
-import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
-
-import { normalizeExerciseName } from './exercises';
+import { normalizeLine } from '@/units/normalizeLine';
 
 interface ExerciseSheetProps {
   exercises: readonly string[];
@@ -21,9 +19,8 @@ interface ExerciseSheetProps {
 
 export function ExerciseSheet(props: ExerciseSheetProps): ReactElement {
   const { exercises, selectedExercise, onSelect, onClose } = props;
-  const isCovered = useLiveWorkout((workout) => workout.hasReconnectionTimedOut);
   const [text, setText] = useState('');
-  const typedName = normalizeExerciseName(text);
+  const typedName = normalizeLine(text);
   const query = typedName.toLowerCase();
   const matches = exercises.filter((name) => name.toLowerCase().includes(query));
   const exactMatch = matches.find((name) => name.toLowerCase() === query);
@@ -34,7 +31,7 @@ export function ExerciseSheet(props: ExerciseSheetProps): ReactElement {
   }
 
   return (
-    <Sheet visible={!isCovered} title="Choose an exercise" onClose={onClose}>
+    <Sheet visible title="Choose an exercise" onClose={onClose}>
       <TextField
         label="Search or add your own"
         maxLength={MAX_EXERCISE_NAME_LENGTH}

@@ -4,7 +4,6 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
-import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
 import type { LoadUnit } from '@/units/conversions';
 import { formatLoad } from '@/units/quantities';
 
@@ -23,7 +22,6 @@ interface SetSheetProps {
 
 export function SetSheet(props: SetSheetProps): ReactElement {
   const { title, submitLabel, initialValues, unit, onSubmit, onClose, children } = props;
-  const isCovered = useLiveWorkout((workout) => workout.hasReconnectionTimedOut);
   const initialLoadText = formatLoad(initialValues.loadKg, unit)[0]?.value ?? '';
   const [repsText, setRepsText] = useState(String(initialValues.reps));
   const [loadText, setLoadText] = useState(initialLoadText);
@@ -41,7 +39,7 @@ export function SetSheet(props: SetSheetProps): ReactElement {
   }
 
   return (
-    <Sheet visible={!isCovered} title={title} onClose={onClose}>
+    <Sheet visible title={title} onClose={onClose}>
       <Row align="flex-start">
         <TextField
           label="Reps"

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createProfile, createWorkout } from '../../../../test/factories';
 import { pressControl } from '../../../../test/interactions';
@@ -101,4 +101,17 @@ test('connected dumbbells count the reps and log the set', async () => {
 
   await advanceTime(15_000);
   expect(screen.getByText('8 × 12 kg')).toBeOnTheScreen();
+});
+
+test('losing the dumbbells does not interrupt typing a set', async () => {
+  const { services } = await startFreeWorkout('dumbbell');
+  await advanceTime(2000);
+  await pressControl('Type reps and load');
+  act(() => services.bluetooth.equipment.dumbbell.dropLink());
+  await advanceTime(40_000);
+
+  fireEvent.changeText(screen.getByLabelText('Reps'), '9');
+  await pressControl('Log this set');
+
+  expect(screen.getByLabelText('Total reps: 9')).toBeOnTheScreen();
 });

@@ -18,11 +18,6 @@ export const COMMON_EXERCISES: readonly string[] = [
   'Triceps extension',
 ];
 
-/** Replaces control characters and runs of white space with one space, and trims. */
-export function normalizeExerciseName(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-}
-
 /** Maps each exercise to its sets in the latest workout that has it. `workouts` is newest first. */
 export function collectLatestSets(
   workouts: readonly Pick<WorkoutSession, 'strengthSets'>[],

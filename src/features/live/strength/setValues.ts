@@ -1,6 +1,7 @@
 import type { StrengthSet } from '@/api/types';
-import { isInRange, LOAD_RANGE_KG, REPS_RANGE } from '@/features/recording/recorder/limits';
+import { LOAD_RANGE_KG, REPS_RANGE } from '@/features/recording/recorder/limits';
 import { convertFromKg, convertToKg, type LoadUnit } from '@/units/conversions';
+import { isInRange } from '@/units/numbers';
 import { parseDecimal, parseInteger, type ParseResult } from '@/units/parsing';
 import { formatLoad, joinQuantity } from '@/units/quantities';
 

@@ -1,9 +1,11 @@
 import type { Measurement } from '@/bluetooth/measurement';
+import { isInRange } from '@/units/numbers';
 
 import { DistanceWindow } from './DistanceWindow';
-import { isInRange, SAMPLE_RANGES } from './limits';
+import { FreezeDetector } from './FreezeDetector';
+import { SAMPLE_RANGES } from './limits';
 import { FILL_DURATION_MS, Reading } from './Reading';
-import { StrokeMonitor } from './StrokeMonitor';
+import { StrokeRateScale } from './StrokeRateScale';
 import { WireCounter } from './WireCounter';
 
 export interface Rates {
@@ -19,15 +21,16 @@ export interface CounterSteps {
   isEnergyErratic: boolean;
 }
 
-const DISTANCE_TIMEOUT_MS = 3000;
-
 export function hasMovement({ speed = 0, cadence = 0, power = 0 }: Rates): boolean {
   return speed > 0 || cadence > 0 || power > 0;
 }
 
-function readSpeed({ speedKph, paceSecPer500m }: Measurement): number | undefined {
+function readSpeed(measurement: Measurement): number | undefined {
+  const { speedKph, paceSecPer500m, strokeRateSpm, powerW } = measurement;
   if (speedKph !== undefined) return speedKph / 3.6;
-  return paceSecPer500m === undefined ? undefined : 500 / paceSecPer500m;
+  if (paceSecPer500m !== undefined) return 500 / paceSecPer500m;
+  // A rower at rest has no pace, which must not be filled like a dropout.
+  return strokeRateSpm === 0 && !powerW ? 0 : undefined;
 }
 
 /** Merges the measurements of one machine connection field by field. */
@@ -39,39 +42,44 @@ export class MachineReadings {
   private readonly distance = new WireCounter({ base: 20, perSecond: 25 });
   private readonly energy = new WireCounter({ base: 2, perSecond: 1 });
   private readonly distanceWindow = new DistanceWindow();
-  private readonly strokes = new StrokeMonitor();
+  private readonly strokeRateScale = new StrokeRateScale();
+  private readonly freezeDetector = new FreezeDetector();
   private hasReportedSpeed = false;
-  private distanceRoseAtMs = -Infinity;
 
   constructor(private updatedAtMs: number) {}
 
   update(measurement: Measurement, timeMs: number): CounterSteps {
-    const { cadenceRpm, strokeRateSpm, stepRateSpm } = measurement;
+    const { cadenceRpm, strokeCount, strokeRateSpm, stepRateSpm } = measurement;
     this.updatedAtMs = timeMs;
-    this.strokes.update(measurement.strokeCount, strokeRateSpm, timeMs);
-    const strokeRate = strokeRateSpm && strokeRateSpm * this.strokes.getRateScale();
+    this.strokeRateScale.update(strokeCount, strokeRateSpm, timeMs);
+    const strokeRate = strokeRateSpm && strokeRateSpm * this.strokeRateScale.getFactor();
     this.cadence.update(cadenceRpm ?? strokeRate ?? stepRateSpm, timeMs);
     this.power.update(measurement.powerW, timeMs);
     this.resistance.update(measurement.resistanceLevel, timeMs);
     this.speed.update(readSpeed(measurement), timeMs);
-    this.hasReportedSpeed ||= Boolean(this.speed.getValue(timeMs));
+    const rates = this.getReportedRates(timeMs);
+    this.hasReportedSpeed ||= Boolean(rates.speed);
 
     const distanceM = this.distance.readStep(measurement.distanceM, timeMs);
+    const energyKcal = this.energy.readStep(measurement.energyKcal, timeMs);
+    if (!hasMovement(rates)) {
+      this.distance.noteStandstill(timeMs);
+      this.energy.noteStandstill(timeMs);
+    }
     if (measurement.distanceM !== undefined) this.distanceWindow.addStep(distanceM, timeMs);
-    if (distanceM > 0) this.distanceRoseAtMs = timeMs;
+    this.freezeDetector.update({ ...rates, strokeCount, distanceStepM: distanceM }, timeMs);
     return {
       distanceM,
-      energyKcal: this.energy.readStep(measurement.energyKcal, timeMs),
+      energyKcal,
       isDistanceErratic: this.distance.isErratic,
       isEnergyErratic: this.energy.isErratic,
     };
   }
 
   getRates(timeMs: number): Rates {
+    const { cadence, power } = this.getReportedRates(timeMs);
     const speed = this.getSpeed(timeMs);
-    const cadence = this.cadence.getValue(timeMs);
-    const power = this.power.getValue(timeMs);
-    if (!this.areRatesFrozen(timeMs)) return { speed, cadence, power };
+    if (!this.freezeDetector.isFrozen(timeMs)) return { speed, cadence, power };
     return { speed: speed && 0, cadence: cadence && 0, power: power && 0 };
   }
 
@@ -88,18 +96,19 @@ export class MachineReadings {
     this.energy.clearBaseline();
   }
 
+  private getReportedRates(timeMs: number): Rates {
+    return {
+      speed: this.speed.getValue(timeMs),
+      cadence: this.cadence.getValue(timeMs),
+      power: this.power.getValue(timeMs),
+    };
+  }
+
   /** Some machines have no speed field, and some report a constant 0 in it. */
   private getSpeed(timeMs: number): number | undefined {
     const reported = this.speed.getValue(timeMs);
-    if ((reported !== undefined && this.hasReportedSpeed) || this.distance.isErratic) {
-      return reported;
-    }
+    if (reported !== undefined && this.hasReportedSpeed) return reported;
     const derived = this.distanceWindow.getSpeed(timeMs);
     return derived !== undefined && isInRange(derived, SAMPLE_RANGES.speed) ? derived : reported;
-  }
-
-  /** Some rowers repeat their last rates after the user stops. Their counters do stop. */
-  private areRatesFrozen(timeMs: number): boolean {
-    return this.strokes.isStalled(timeMs) && timeMs - this.distanceRoseAtMs >= DISTANCE_TIMEOUT_MS;
   }
 }

@@ -1,4 +1,4 @@
-import { isInRange, type Range } from './limits';
+import { isInRange, type Range } from '@/units/numbers';
 
 export const FILL_DURATION_MS = 5000;
 

@@ -1,13 +1,8 @@
 import type { StrengthSet } from '@/api/types';
 import type { Measurement } from '@/bluetooth/measurement';
+import { isInRange } from '@/units/numbers';
 
-import {
-  isInRange,
-  LOAD_RANGE_KG,
-  MAX_EXERCISE_NAME_LENGTH,
-  MAX_SET_COUNT,
-  REPS_RANGE,
-} from './limits';
+import { LOAD_RANGE_KG, MAX_EXERCISE_NAME_LENGTH, MAX_SET_COUNT, REPS_RANGE } from './limits';
 import { WireCounter } from './WireCounter';
 
 export interface LoggedSet extends StrengthSet {
@@ -36,7 +31,7 @@ const SET_TIMEOUT_MS = 15_000;
 
 function validateSet({ exercise, reps, loadKg }: StrengthSet): void {
   const isValid =
-    isInRange(exercise.trim().length, { min: 1, max: MAX_EXERCISE_NAME_LENGTH }) &&
+    isInRange([...exercise.trim()].length, { min: 1, max: MAX_EXERCISE_NAME_LENGTH }) &&
     Number.isInteger(reps) &&
     isInRange(reps, REPS_RANGE) &&
     isInRange(loadKg, LOAD_RANGE_KG);

@@ -1,8 +1,9 @@
 import type { Equipment, Sample, WorkoutSession } from '@/api/types';
+import { roundTo } from '@/units/numbers';
 
 import { CounterTotal, type CounterTotalState } from './CounterTotal';
 import { estimateKcalFromWeight, estimateKcalFromWork } from './estimateEnergy';
-import { MAX_DISTANCE_M, MAX_KCAL, roundTo } from './limits';
+import { MAX_DISTANCE_M, MAX_KCAL } from './limits';
 import { hasMovement, type CounterSteps, type Rates } from './MachineReadings';
 
 export interface WorkoutTotals {

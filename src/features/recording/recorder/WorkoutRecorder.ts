@@ -1,11 +1,12 @@
 import type { Sample, StrengthSet, WorkoutSession } from '@/api/types';
 import type { Measurement } from '@/bluetooth/measurement';
+import { roundTo } from '@/units/numbers';
 
 import { requiresConnection, type WorkoutHeader } from '../workoutSetup';
 import { buildWorkoutSession } from './buildWorkoutSession';
 import type { Checkpoint } from './checkpoint';
 import { HeartRateReadings, type HeartRateSource } from './HeartRateReadings';
-import { MAX_WORKOUT_SPAN_MS, roundTo } from './limits';
+import { MAX_WORKOUT_SPAN_MS } from './limits';
 import { hasMovement, MachineReadings, type Rates } from './MachineReadings';
 import { PauseTracker, type PauseReason } from './PauseTracker';
 import { StrengthLog } from './StrengthLog';
@@ -32,15 +33,17 @@ export class WorkoutRecorder {
   private readonly heartRates = new HeartRateReadings();
   private machine: MachineReadings;
   private isConnected = true;
+  private isEnded: boolean | undefined;
   private lastMovementSec: number;
   private timeMs: number;
 
   /** With `checkpoint`, the workout is paused from the instant at which that was taken. */
   constructor(
     readonly header: WorkoutHeader,
-    checkpoint?: Pick<Checkpoint, 'state' | 'logs'>,
+    checkpoint?: Omit<Checkpoint, 'header'>,
   ) {
-    const { state, logs } = checkpoint ?? {};
+    const { state, logs, isEnded } = checkpoint ?? {};
+    this.isEnded = isEnded;
     this.timeMs = state?.timeMs ?? header.startedAtMs;
     this.samples = [...(logs?.samples ?? [])];
     this.strength = new StrengthLog(state?.strength, logs?.setChanges);
@@ -117,6 +120,7 @@ export class WorkoutRecorder {
     if (!this.pauses.current) return;
     // The next counter values of a silent machine would include work done during the pause.
     if (this.isMachineSilent) this.machine.clearCounterBaselines();
+    this.lastMovementSec = this.totals.sampleCount;
     if (this.isConnected || !requiresConnection(this.header.setup.equipment)) this.endPause();
     else this.pauses.pause('disconnect', this.timeMs);
   }
@@ -150,9 +154,10 @@ export class WorkoutRecorder {
 
   /** The logs are the recorder's own arrays, not copies, so the cost is constant. */
   getCheckpoint(): Checkpoint {
-    const { header, timeMs, samples, pauses, totals, strength } = this;
+    const { header, timeMs, samples, pauses, totals, strength, isEnded } = this;
     return {
       header,
+      isEnded,
       state: {
         timeMs,
         pauses: pauses.getState(),
@@ -166,6 +171,7 @@ export class WorkoutRecorder {
   /** A workout that ends during a pause has the start of that pause as its `endedAt`. */
   finish(timeMs: number, weightKg: number | null): WorkoutSession {
     this.pause(timeMs);
+    this.isEnded = true;
     this.strength.logCountedSet();
     return buildWorkoutSession({
       header: this.header,
@@ -183,9 +189,7 @@ export class WorkoutRecorder {
   }
 
   private endPause(): void {
-    if (this.hasExpired) return;
-    this.pauses.resume(this.timeMs);
-    this.lastMovementSec = this.totals.sampleCount;
+    if (!this.hasExpired) this.pauses.resume(this.timeMs);
   }
 
   private isIdle(): boolean {

@@ -24,6 +24,9 @@ export interface Checkpoint {
   header: WorkoutHeader;
   state: RecorderState;
   logs: RecorderLogs;
-  /** Set while the workout is being saved. */
+  /**
+   * Set once the workout has ended. The server keeps the first upload of an id, so a workout that
+   * may already be queued must not resume.
+   */
   isEnded?: boolean;
 }

@@ -1,6 +1,5 @@
 import type { Sample } from '@/api/types';
-
-import { roundTo } from './limits';
+import { roundTo } from '@/units/numbers';
 
 /**
  * Returns the highest mean power over `windowSec` consecutive active seconds, or null when the

@@ -1,7 +1,4 @@
-export interface Range {
-  min: number;
-  max: number;
-}
+import type { Range } from '@/units/numbers';
 
 export const MIN_WORKOUT_DURATION_SEC = 60;
 export const MAX_WORKOUT_SPAN_MS = 12 * 60 * 60 * 1000;
@@ -21,12 +18,3 @@ export const MAX_EXERCISE_NAME_LENGTH = 60;
 export const MAX_SET_COUNT = 1000;
 export const MAX_DISTANCE_M = 2_000_000;
 export const MAX_KCAL = 50_000;
-
-export function isInRange(value: number, { min, max }: Range): boolean {
-  return value >= min && value <= max;
-}
-
-export function roundTo(value: number, fractionDigits: number): number {
-  const scale = 10 ** fractionDigits;
-  return Math.round(value * scale) / scale;
-}

@@ -77,6 +77,19 @@ describe('idle pause', () => {
     },
   );
 
+  it('is not postponed by a reconnection', () => {
+    const driver = new RecorderDriver().wait(200);
+    driver.recorder.setConnected(false, driver.timeMs);
+    driver.recorder.setConnected(true, driver.timeMs);
+    expect(driver.wait(200).getTotals().durationSec).toBe(300);
+  });
+
+  it('restarts its timeout on Resume', () => {
+    const driver = new RecorderDriver().wait(400);
+    driver.recorder.resume(driver.timeMs);
+    expect(driver.wait(400).getTotals().durationSec).toBe(600);
+  });
+
   it('resumes on movement', () => {
     const driver = new RecorderDriver().send(400, STANDING_STILL);
     expect(driver.recorder.pauseReason).toBe('idle');

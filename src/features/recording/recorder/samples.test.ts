@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
+import { isInRange } from '@/units/numbers';
+
 import { findBestAveragePower } from './findBestAveragePower';
-import { isInRange, SAMPLE_RANGES } from './limits';
+import { SAMPLE_RANGES } from './limits';
 import { PEDALLING, RecorderDriver } from '../../../../test/recording/recorderDriver';
 
 describe('sampling', () => {
@@ -96,6 +98,25 @@ describe('rowers', () => {
     expect(driver.recorder.getReadings().power).toBe(180);
   });
 
+  it('keeps rates that change while every counter is stalled', () => {
+    const driver = new RecorderDriver().send(30, (i) => ({ ...createStroke(9), powerW: 150 + i }));
+    expect(driver.recorder.getReadings().power).toBe(179);
+  });
+
+  it('keeps the rates between strokes that are more than 6 s apart', () => {
+    const driver = new RecorderDriver().send(30, (index) => ({
+      ...rowing,
+      strokeRateSpm: 7.5,
+      strokeCount: Math.floor(index / 8) + 1,
+    }));
+    expect(driver.getTotals().avgPowerW).toBe(180);
+  });
+
+  it('does not fill the pace of a rower at rest', () => {
+    const driver = new RecorderDriver().send(10, rowing).send(10, { strokeRateSpm: 0, powerW: 0 });
+    expect(driver.getTotals().distanceM).toBe(40);
+  });
+
   it('doubles a stroke rate that is half of what the stroke count shows', () => {
     const driver = new RecorderDriver().send(60, (i) => ({
       ...createStroke(i),
@@ -106,6 +127,24 @@ describe('rowers', () => {
 
   it('keeps a stroke rate that agrees with the stroke count', () => {
     expect(new RecorderDriver().send(60, createStroke).recorder.getReadings().cadence).toBe(20);
+  });
+});
+
+describe('machines without a stroke count', () => {
+  const createRevolution = (index) => ({
+    ...PEDALLING,
+    powerW: 150 + index,
+    distanceM: index * 10,
+  });
+
+  it('zeroes rates that freeze together with the distance', () => {
+    const driver = new RecorderDriver().send(30, createRevolution).send(7, createRevolution(29));
+    expect(driver.recorder.getReadings()).toEqual({ speed: 0, cadence: 0, power: 0 });
+  });
+
+  it('keeps constant rates while the distance rises', () => {
+    const driver = new RecorderDriver().send(60, (i) => ({ ...PEDALLING, distanceM: i * 10 }));
+    expect(driver.getTotals().avgPowerW).toBe(200);
   });
 });
 

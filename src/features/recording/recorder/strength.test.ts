@@ -63,3 +63,9 @@ describe('counted reps', () => {
     expect(driver.send(17, lift).recorder.strength.state.countedReps).toBe(0);
   });
 });
+
+it('measures an exercise name in code points, as the API does', () => {
+  const { strength } = new RecorderDriver({ equipment: 'dumbbell' }).recorder;
+  strength.selectExercise('💪'.repeat(60));
+  expect(strength.state.exercise).toBe('💪'.repeat(60));
+});

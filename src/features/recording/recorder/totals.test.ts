@@ -1,4 +1,8 @@
-import { PEDALLING, RecorderDriver } from '../../../../test/recording/recorderDriver';
+import {
+  PEDALLING,
+  RecorderDriver,
+  STANDING_STILL,
+} from '../../../../test/recording/recorderDriver';
 
 /** The counters advance by 8 m and 0.5 kcal per second, unlike the 10 m/s and 0.2 kcal/s estimates. */
 const countFrom = (distanceM, energyKcal) => (index) => ({
@@ -6,6 +10,8 @@ const countFrom = (distanceM, energyKcal) => (index) => ({
   distanceM: distanceM + index * 8,
   energyKcal: energyKcal + Math.floor(index / 2),
 });
+
+const BLANK = { ...STANDING_STILL, distanceM: 0, energyKcal: 0 };
 
 describe('machine counters', () => {
   it('sums differences from a first value that is not zero', () => {
@@ -19,6 +25,34 @@ describe('machine counters', () => {
   it('takes a new baseline after a reset', () => {
     const driver = new RecorderDriver().send(101, countFrom(5000, 300)).send(101, countFrom(0, 0));
     expect(driver.getTotals()).toMatchObject({ distanceM: 1600, kcal: 100 });
+  });
+
+  it('continues a counter that was blank for a while', () => {
+    const driver = new RecorderDriver().send(101, countFrom(0, 0)).send(120, BLANK);
+    expect(driver.send(11, countFrom(800, 50)).getTotals()).toMatchObject({
+      distanceM: 880,
+      kcal: 55,
+    });
+  });
+
+  it('keeps counters that are blank in every tenth packet', () => {
+    const driver = new RecorderDriver().send(101, (i) =>
+      i % 10 === 5 ? BLANK : countFrom(0, 0)(i),
+    );
+    expect(driver.getTotals()).toMatchObject({ distanceM: 800, kcal: 50 });
+  });
+
+  it('skips an earlier total that follows the zeros of a machine that was not started', () => {
+    const driver = new RecorderDriver().send(60, BLANK).send(101, countFrom(900, 40));
+    expect(driver.getTotals()).toMatchObject({ distanceM: 800, kcal: 50 });
+  });
+
+  it('keeps the distance of a machine without speed whose counter falls twice in a minute', () => {
+    const driver = new RecorderDriver().send(300, (i) => ({
+      speedKph: 0,
+      distanceM: (i % 50) * 2,
+    }));
+    expect(driver.getTotals().distanceM).toBeGreaterThan(570);
   });
 
   it('skips an implausible jump', () => {
