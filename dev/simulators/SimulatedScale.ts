@@ -15,6 +15,7 @@ export interface SimulatedLoad {
 const SETTLING_FRACTIONS = [0.93, 1.01, 1];
 const STORED_LOAD: SimulatedLoad = { weightKg: 64.2, bodyFatPct: 29, hasFootContact: true };
 const STORED_READING_AGE_MS = 26 * 3_600_000;
+const USER_SLOT_COUNT = 8;
 const PROFILE_UUIDS = [
   CharacteristicUuid.gender,
   CharacteristicUuid.dateOfBirth,
@@ -73,6 +74,10 @@ export class SimulatedScale extends SimulatedPeripheral {
     this.remainingFractions = [...SETTLING_FRACTIONS];
   }
 
+  occupyAllUserSlots(): void {
+    while (this.consentCodes.length < USER_SLOT_COUNT) this.consentCodes.push(0);
+  }
+
   protected override handleConnect(): void {
     this.userIndex = null;
   }
@@ -91,7 +96,9 @@ export class SimulatedScale extends SimulatedPeripheral {
     const respond = (...result: number[]): void =>
       this.notify(CharacteristicUuid.userControlPoint, [0x20, opcode, ...result]);
 
-    if (opcode === 0x01) {
+    if (opcode === 0x01 && this.consentCodes.length >= USER_SLOT_COUNT) {
+      respond(ResultCode.failed);
+    } else if (opcode === 0x01) {
       respond(ResultCode.success, this.consentCodes.push(readUnsigned(bytes.subarray(1))));
     } else if (opcode !== 0x02) {
       respond(ResultCode.unsupported);

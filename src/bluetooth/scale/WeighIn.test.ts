@@ -215,3 +215,25 @@ describe('a weight-only scale', () => {
     expect(scale.isConnected).toBe(false);
   });
 });
+
+describe('a scale without a free user slot', () => {
+  beforeEach(() => scale.occupyAllUserSlots());
+
+  test('is reported at once', async () => {
+    await startWeighIn();
+    expect(reports.at(-1)).toEqual({ status: 'noUserSlot' });
+  });
+
+  test('is not reported as a timeout later', async () => {
+    await startWeighIn();
+    await advanceTime(60_000);
+    expect(reports.at(-1)).toEqual({ status: 'noUserSlot' });
+  });
+
+  test('can still weigh a guest', async () => {
+    await startWeighIn();
+    indicateWeight(80);
+    await advanceTime(5_000);
+    expect(reports.at(-1)).toMatchObject({ status: 'complete', reading: { weightKg: 80 } });
+  });
+});

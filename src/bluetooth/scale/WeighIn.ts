@@ -19,9 +19,12 @@ const TIMESTAMP_TOLERANCE_MS = 30_000;
 /** A scale sends its stored readings within this time of connecting. */
 const REPLAY_WINDOW_MS = 3_000;
 
-/** `complete` and `timeout` are final. After `outOfRange` the weigh-in accepts another weight. */
+/**
+ * `complete` and `timeout` are final. After `outOfRange` the weigh-in accepts another weight, and
+ * also after `noUserSlot`, because some scales weigh guests. `noUserSlot` replaces `timeout`.
+ */
 export type WeighInProgress =
-  | { status: 'connecting' | 'waiting' | 'timeout' }
+  | { status: 'connecting' | 'waiting' | 'noUserSlot' | 'timeout' }
   | { status: 'measuring' | 'outOfRange'; weightKg: number }
   | { status: 'complete'; reading: ScaleReading };
 
@@ -34,6 +37,8 @@ export class WeighIn {
   private isScaleTimeSet = false;
   private isCompositionSupported = false;
   private userIndex: number | null = null;
+  private timeoutStatus: 'timeout' | 'noUserSlot' = 'timeout';
+  private isCancelled = false;
   private isIgnoringRecord = false;
   /** `firstWeightKg` anchors the tolerance, so that a slow drift does not count as stable. */
   private candidate: { firstWeightKg: number; weightKg: number } | null = null;
@@ -46,13 +51,17 @@ export class WeighIn {
     private readonly onProgress: (progress: WeighInProgress) => void,
   ) {
     this.startedAtMs = clock.getTimeMs();
-    this.cancelTimeout = clock.setTimeout(() => this.finish({ status: 'timeout' }), TIMEOUT_MS);
+    this.cancelTimeout = clock.setTimeout(
+      () => this.finish({ status: this.timeoutStatus }),
+      TIMEOUT_MS,
+    );
     onProgress({ status: 'connecting' });
     lease.subscribeToMeasurements((measurement) => this.handleMeasurement(measurement));
     lease.subscribeToLink((link) => void this.prepareScale(link));
   }
 
   cancel(): void {
+    this.isCancelled = true;
     this.cancelTimeout();
     this.cancelStabilityTimer?.();
     this.lease.release();
@@ -70,7 +79,16 @@ export class WeighIn {
     );
     if (!this.candidate) this.onProgress({ status: 'waiting' });
     this.isScaleTimeSet = await writeScaleTime(link, this.clock.getTimeMs());
-    this.userIndex = await selectScaleUser(link, this.clock, this.user);
+    // Registering would take one of the scale's few user slots.
+    if (this.isCancelled) return;
+    const selection = await selectScaleUser(link, this.clock, this.user);
+    if (selection === 'noUserSlot') this.reportNoUserSlot();
+    else this.userIndex = selection;
+  }
+
+  private reportNoUserSlot(): void {
+    this.timeoutStatus = 'noUserSlot';
+    if (!this.isCancelled && !this.candidate) this.onProgress({ status: 'noUserSlot' });
   }
 
   private isReplayed(measuredAtMs: number | undefined): boolean {

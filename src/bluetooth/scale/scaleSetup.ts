@@ -20,6 +20,9 @@ export interface ScaleCredentials {
   consentCode: number;
 }
 
+/** The user index, or why there is none. Null: the scale has no users, or did not consent. */
+type UserSelection = number | 'noUserSlot' | null;
+
 export interface ScaleUser {
   profile: Pick<Profile, 'sex' | 'birthYear' | 'heightCm'>;
   loadCredentials(): Promise<ScaleCredentials | null>;
@@ -53,19 +56,23 @@ async function sendConsent(
   return (await controlPoint.sendCommand(Opcode.consent, parameters))?.resultCode;
 }
 
-async function registerUser(controlPoint: ControlPoint): Promise<ScaleCredentials | null> {
+async function registerUser(
+  controlPoint: ControlPoint,
+): Promise<ScaleCredentials | 'noUserSlot' | null> {
   const consentCode = Math.floor(Math.random() * CONSENT_CODE_COUNT);
   const response = await controlPoint.sendCommand(
     Opcode.registerUser,
     encodeInteger(consentCode, 2),
   );
+  // The User Data service has no separate result code for a full user list.
+  if (response?.resultCode === ResultCode.failed) return 'noUserSlot';
   const userIndex = response?.parameters[0];
   return response?.resultCode === ResultCode.success && userIndex !== undefined
     ? { userIndex, consentCode }
     : null;
 }
 
-async function obtainConsent(controlPoint: ControlPoint, user: ScaleUser): Promise<number | null> {
+async function obtainConsent(controlPoint: ControlPoint, user: ScaleUser): Promise<UserSelection> {
   const storedCredentials = await user.loadCredentials();
   if (storedCredentials) {
     const resultCode = await sendConsent(controlPoint, storedCredentials);
@@ -75,7 +82,7 @@ async function obtainConsent(controlPoint: ControlPoint, user: ScaleUser): Promi
   }
 
   const credentials = await registerUser(controlPoint);
-  if (!credentials) return null;
+  if (!credentials || credentials === 'noUserSlot') return credentials;
   await user.saveCredentials(credentials);
   const resultCode = await sendConsent(controlPoint, credentials);
   return resultCode === ResultCode.success ? credentials.userIndex : null;
@@ -91,21 +98,20 @@ async function writeProfile(link: GattLink, profile: ScaleUser['profile']): Prom
 
 /**
  * Gives consent on a multi-user scale, registering first if necessary, and writes the profile from
- * which the scale computes body composition. Resolves to the user index, or to null if the scale
- * has no users or refuses.
+ * which the scale computes body composition.
  */
 export async function selectScaleUser(
   link: GattLink,
   clock: Clock,
   user: ScaleUser,
-): Promise<number | null> {
+): Promise<UserSelection> {
   if (!link.hasCharacteristic(CharacteristicUuid.userControlPoint)) return null;
   const controlPoint = new ControlPoint(link, clock, {
     uuid: CharacteristicUuid.userControlPoint,
     responseOpcode: Opcode.response,
     timeoutMs: COMMAND_TIMEOUT_MS,
   });
-  const userIndex = await obtainConsent(controlPoint, user);
-  if (userIndex !== null) await writeProfile(link, user.profile);
-  return userIndex;
+  const selection = await obtainConsent(controlPoint, user);
+  if (typeof selection === 'number') await writeProfile(link, user.profile);
+  return selection;
 }

@@ -1,4 +1,5 @@
 import TimerOff from 'lucide-react-native/icons/timer-off';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import type { ScaleReading } from '@/bluetooth/scale/scaleReading';
@@ -19,6 +20,19 @@ const INSTRUCTIONS = {
   outOfRange: {
     title: 'That reading looks wrong',
     message: 'Step off, then stand on it with both feet.',
+  },
+};
+
+const FAILURES = {
+  timeout: {
+    icon: TimerOff,
+    title: 'No reading from your scale',
+    message: 'Keep your phone close, and check the scale’s batteries.',
+  },
+  noUserSlot: {
+    icon: Users,
+    title: 'Your scale has no room for you',
+    message: 'All of its user profiles are taken. Delete one on the scale, then try again.',
   },
 };
 
@@ -52,13 +66,11 @@ export function ScaleReader({
   useEffect(() => startWeighIn(), [scaleId, attemptCount]);
 
   if (progress.status === 'complete') return null;
-  if (progress.status === 'timeout') {
+  if (progress.status === 'timeout' || progress.status === 'noUserSlot') {
     return (
       <StateView
-        icon={TimerOff}
+        {...FAILURES[progress.status]}
         tone="warning"
-        title="No reading from your scale"
-        message="Keep your phone close, and check the scale’s batteries."
         action={{ label: 'Try again', onPress: () => setAttemptCount(attemptCount + 1) }}
       >
         {timeoutAction}

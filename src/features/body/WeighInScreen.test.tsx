@@ -113,3 +113,16 @@ test('a reading that could not be stored can be saved again', async () => {
 
   expect(listRecords(app)[0].weightKg).toBe(80);
 });
+
+test('a scale without a free user slot says so at once', async () => {
+  await renderApp({
+    url: '/weigh-in',
+    async prepare(account, services) {
+      await pairDevice(account, services, 'scale');
+      services.bluetooth.equipment.scale.occupyAllUserSlots();
+    },
+  });
+  await advanceTime(1_000);
+
+  expect(screen.getByText('Your scale has no room for you')).toBeOnTheScreen();
+});
