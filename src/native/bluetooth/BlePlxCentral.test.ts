@@ -154,6 +154,18 @@ describe('link', () => {
     expect(onDisconnect).not.toHaveBeenCalled();
   });
 
+  test('a failure after an abort does not cancel the next attempt to the same device', async () => {
+    const central = await launchCentral();
+    const manager = FakeBleManager.instance;
+    const controller = new AbortController();
+    manager.failureCount = 1;
+    const connecting = central.connect('AA:01', { signal: controller.signal, onDisconnect() {} });
+    controller.abort();
+    const cancelDeviceConnection = jest.spyOn(manager, 'cancelDeviceConnection');
+    await expect(connecting).rejects.toThrow('Timed out');
+    expect(cancelDeviceConnection).not.toHaveBeenCalled();
+  });
+
   test('an abort during the attempt leaves no link open', async () => {
     const { manager, connecting, controller } = await startConnecting();
     controller.abort();

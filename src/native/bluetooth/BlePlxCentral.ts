@@ -1,5 +1,5 @@
 import { toByteArray } from 'base64-js';
-import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 import { createStore } from 'zustand/vanilla';
 
@@ -16,10 +16,10 @@ import type {
 import type { Cancel } from '@/services/clock';
 import type { JsonStorage } from '@/storage/JsonStorage';
 
+import { checkAndroidPermissions, listAndroidPermissions } from './androidPermissions';
 import { openBlePlxLink } from './openBlePlxLink';
 
 const PERMISSION_REQUESTED_KEY = 'bluetoothPermissionRequested';
-const ANDROID_12_API_LEVEL = 31;
 
 const BLUETOOTH_STATES: Record<State, BluetoothState> = {
   [State.Unknown]: 'unknown',
@@ -34,21 +34,6 @@ const ANDROID_SETTINGS_ACTIONS = {
   bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
-
-function listAndroidPermissions(): Permission[] {
-  const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
-    PermissionsAndroid.PERMISSIONS;
-  return Number(Platform.Version) >= ANDROID_12_API_LEVEL
-    ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
-    : [ACCESS_FINE_LOCATION];
-}
-
-async function checkAndroidPermissions(): Promise<boolean> {
-  const results = await Promise.all(
-    listAndroidPermissions().map((permission) => PermissionsAndroid.check(permission)),
-  );
-  return results.every(Boolean);
-}
 
 function convertToAdvertisement(device: Device): Advertisement {
   return {

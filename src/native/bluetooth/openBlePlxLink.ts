@@ -97,6 +97,8 @@ export async function openBlePlxLink(
   signal.addEventListener('abort', closeLink);
   try {
     const device = await connectToDevice(manager, bleId, signal);
+    // An abort can precede the native request, in which case it has cancelled nothing.
+    if (signal.aborted) closeLink();
     assertNotAborted();
     // Subscribed only now, because Android also emits this event for a failed attempt.
     subscriptions.push(
@@ -109,7 +111,8 @@ export async function openBlePlxLink(
     assertNotAborted();
     return createLink(characteristics, subscriptions);
   } catch (error) {
-    closeLink();
+    // Cancellation is by device, so after an abort it would hit the next attempt.
+    if (!signal.aborted) closeLink();
     throw error;
   }
 }
