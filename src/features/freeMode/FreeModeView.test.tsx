@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { pairDevice } from '../../../test/devices';
-import { createProfile } from '../../../test/factories';
+import { createProfile, createWorkout } from '../../../test/factories';
 import { pressControl } from '../../../test/interactions';
 import { openFreeMode } from '../../../test/recording/liveScreen';
 import { advanceTime, renderApp } from '../../../test/renderApp';
@@ -10,6 +10,19 @@ test('the paired equipment is preselected', async () => {
   await renderApp({
     url: '/train?section=free',
     prepare: (account, services) => pairDevice(account, services, 'rower'),
+  });
+
+  expect(screen.getByRole('radio', { name: 'Rower' })).toBeChecked();
+});
+
+test('a newly paired machine is preselected over the equipment of the last workout', async () => {
+  await renderApp({
+    url: '/train?section=free',
+    async prepare(account, services) {
+      const times = { startedAt: '2027-01-12T07:00:00Z', endedAt: '2027-01-12T07:30:00Z' };
+      await account.workouts.save(createWorkout({ equipment: 'dumbbell', ...times }), []);
+      await pairDevice(account, services, 'rower');
+    },
   });
 
   expect(screen.getByRole('radio', { name: 'Rower' })).toBeChecked();

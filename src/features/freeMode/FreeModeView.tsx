@@ -1,6 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import type { Equipment } from '@/api/types';
 import { Button } from '@/components/Button';
@@ -8,16 +7,16 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { SegmentedControl, type Option } from '@/components/SegmentedControl';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
-import { useAccount, useProfile } from '@/features/account/AccountContext';
+import { useProfile } from '@/features/account/AccountContext';
 import { DeviceConnectionCard } from '@/features/devices/DeviceConnectionCard';
 import { useDeviceConnection } from '@/features/devices/useDeviceConnection';
 import { formatTarget } from '@/features/live/formatTarget';
 import { useStartWorkout } from '@/features/live/useStartWorkout';
 import { requiresConnection, type WorkoutTarget } from '@/features/recording/workoutSetup';
-import { EQUIPMENT_KINDS } from '@/units/equipment';
 
 import { EquipmentPicker } from './EquipmentPicker';
 import { createFreeSetup, getTargetScale } from './freeWorkout';
+import { useLatestEquipment } from './useLatestEquipment';
 
 type TargetKind = WorkoutTarget['kind'] | 'none';
 
@@ -31,26 +30,16 @@ const MACHINE_TARGETS: Option<TargetKind>[] = [
   { value: 'kcal', label: 'Calories' },
 ];
 
-/** The equipment of the latest workout, else the first paired one, else the bike. */
-function useUsualEquipment(): Equipment {
-  const { devices, workouts } = useAccount();
-  const latest = useStore(workouts.store, ({ items }) => items[0]?.equipment);
-  const paired = useStore(devices.store, (state) =>
-    EQUIPMENT_KINDS.find((kind) => state.devices.some((device) => device.kind === kind)),
-  );
-  return latest ?? paired ?? 'bike';
-}
-
 /** The content of Train's "Free mode" section. Its parent is a `Screen`. */
 export function FreeModeView(): ReactElement {
   const { distanceUnit } = useProfile();
   const startWorkout = useStartWorkout();
-  const usualEquipment = useUsualEquipment();
+  const latestEquipment = useLatestEquipment();
   const [chosenEquipment, setChosenEquipment] = useState<Equipment | null>(null);
   const [chosenKind, setChosenKind] = useState<TargetKind>('none');
   const [chosenStepCount, setChosenStepCount] = useState<number | null>(null);
 
-  const equipment = chosenEquipment ?? usualEquipment;
+  const equipment = chosenEquipment ?? latestEquipment;
   const isMachine = requiresConnection(equipment);
   const connection = useDeviceConnection(equipment);
 
