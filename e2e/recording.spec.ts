@@ -1,4 +1,4 @@
-import { dropLink, pairDevice, setBluetoothState } from './devices';
+import { dropLink, pairDevice, restoreLink, setBluetoothState } from './devices';
 import { expect, test } from './fixtures';
 import { createMember } from './Phone';
 import { endAndSave, openFreeMode, startFreeWorkout } from './recording';
@@ -83,6 +83,26 @@ test('Acceptance 4: a 40 s disconnection pauses, then offers to end and save', a
 
   await expect(getMetric(page, pausedLabel.replace('Paused', 'Time'))).toBeVisible();
   await waitForUpload(member);
+});
+
+test('a ride resumes by itself after a reconnection, and stores the gap as a pause', async ({
+  page,
+  phone,
+}) => {
+  const member = await launchWith(phone, 'bike');
+  await startFreeWorkout(phone, 'bike');
+  await phone.fastForward(60);
+  await dropLink(page, 'bike');
+  await phone.fastForward(20);
+  await expect(page.getByText('Reconnecting')).toBeVisible();
+
+  await restoreLink(page, 'bike');
+  await phone.fastForward(60);
+
+  await expect(getMetric(page, /^Time: 2:\d\d/)).toBeVisible();
+  await expect(getMetric(page, /^Power: \d+ W/)).toBeVisible();
+  await endAndSave(phone);
+  expect((await waitForUpload(member)).pauseIntervals).toHaveLength(1);
 });
 
 test('Acceptance 5: ending at 45 s asks for confirmation and saves nothing', async ({

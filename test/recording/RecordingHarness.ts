@@ -1,10 +1,11 @@
-import type { Sample, WorkoutSession } from '@/api/types';
+import type { DeviceKind, Sample, WorkoutSession } from '@/api/types';
 import type { Measurement } from '@/bluetooth/measurement';
 import type { LiveWorkout } from '@/features/recording/liveWorkout';
 import { RecordingManager } from '@/features/recording/RecordingManager';
 import { systemClock, type Clock } from '@/services/clock';
 import { createRootStorage } from '@/storage/JsonStorage';
 
+import { FakeAppState } from '../FakeAppState';
 import { MemoryStorage } from '../MemoryStorage';
 import { FakeBackgroundExecution } from './FakeBackgroundExecution';
 import { FakeLease } from './FakeLease';
@@ -14,23 +15,27 @@ import { PEDALLING } from './recorderDriver';
 export class RecordingHarness {
   readonly equipment = new FakeLease();
   readonly strap = new FakeLease();
+  readonly appState = new FakeAppState();
   readonly backgroundExecution = new FakeBackgroundExecution();
   readonly saved: { workout: WorkoutSession; samples: Sample[] }[] = [];
   readonly recording: RecordingManager;
   isFailingSaves = false;
+  pairedKinds: DeviceKind[] = ['bike', 'dumbbell', 'hrm'];
 
   constructor(
     readonly storage = new MemoryStorage(),
     clock: Clock = systemClock,
   ) {
     this.recording = new RecordingManager({
+      appState: this.appState,
       backgroundExecution: this.backgroundExecution,
       clock,
       devices: {
-        findPairedDevice: (kind) => ({ id: kind, name: `Garage ${kind}` }),
+        findPairedDevice: (kind) =>
+          this.pairedKinds.includes(kind) ? { id: kind, name: `Garage ${kind}` } : undefined,
         acquireConnection: (deviceId) => (deviceId === 'hrm' ? this.strap : this.equipment),
       },
-      generateId: () => `workout-${this.saved.length + 1}`,
+      generateId: () => `workout-${clock.getTimeMs()}`,
       getWeightKg: () => null,
       storage: createRootStorage(storage),
       workouts: {

@@ -16,6 +16,7 @@ import { EnrollmentRepository } from '@/features/plans/EnrollmentRepository';
 import { TrainingCalendar } from '@/features/plans/TrainingCalendar';
 import { DailyRecommendation } from '@/features/recommendation/DailyRecommendation';
 import { RecordingManager } from '@/features/recording/RecordingManager';
+import { TargetCue } from '@/features/recording/TargetCue';
 import { WatchCompanion } from '@/features/watch/WatchCompanion';
 import { WorkoutRepository } from '@/features/workouts/WorkoutRepository';
 import type { Services } from '@/services/services';
@@ -91,6 +92,7 @@ export async function createAccount(
     workouts,
   });
   const recording = new RecordingManager({
+    appState: services.appState,
     backgroundExecution: services.backgroundExecution,
     clock: services.clock,
     devices,
@@ -126,6 +128,7 @@ export async function createAccount(
     recommendation,
     autoResistance,
     new ClassGuide(recording, services.cuePlayer),
+    new TargetCue(recording, services.cuePlayer),
     cast,
     // After its observers, because loading can save a recovered workout, which they must see.
     recording,

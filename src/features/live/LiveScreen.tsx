@@ -35,8 +35,11 @@ export function LiveScreen(): ReactElement {
 function RunningWorkout(): ReactElement {
   const { recording } = useAccount();
   const { workoutClass } = useLiveWorkout(({ setup }) => setup);
+  const isPaused = useLiveWorkout(({ pauseReason }) => pauseReason !== null);
   const [isEndRequested, setIsEndRequested] = useState(false);
   const [isCastSheetOpen, setIsCastSheetOpen] = useState(false);
+  // The watch can resume the workout while the question is open.
+  if (isEndRequested && !isPaused) setIsEndRequested(false);
 
   function requestEnd(): void {
     recording.pause();

@@ -11,6 +11,7 @@ import { Sheet, type SheetProps } from '@/components/Sheet';
 import { useAccount } from '@/features/account/AccountContext';
 import { canSaveWorkout, type LiveWorkout } from '@/features/recording/liveWorkout';
 import { useLiveWorkout } from '@/features/recording/useLiveWorkout';
+import { requiresConnection } from '@/features/recording/workoutSetup';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
 import { formatClock } from '@/units/quantities';
 
@@ -27,9 +28,11 @@ interface LiveSheetProps {
 }
 
 function selectPromptName(workout: LiveWorkout, isEndRequested: boolean): PromptName | null {
-  if (isEndRequested && workout.pauseReason) return canSaveWorkout(workout) ? 'end' : 'tooShort';
+  if (isEndRequested) return canSaveWorkout(workout) ? 'end' : 'tooShort';
   if (workout.pauseReason === 'interrupted') return 'interrupted';
-  return workout.hasReconnectionTimedOut ? 'disconnected' : null;
+  // Dumbbell sets can still be entered, in sheets that this one must not interrupt.
+  const isBlocked = workout.hasReconnectionTimedOut && requiresConnection(workout.setup.equipment);
+  return isBlocked ? 'disconnected' : null;
 }
 
 /** Every question that Live asks. They share one sheet, because iOS presents one at a time. */
@@ -108,10 +111,7 @@ function PromptSheet({
         ? `Your ${time} so far is safe. Check the power and Bluetooth, or end here and keep this workout.`
         : 'Check the power and Bluetooth, and we’ll carry on as soon as we connect.',
       primary: endAction,
-      secondary:
-        equipment === 'dumbbell'
-          ? { label: 'Enter reps by hand', onPress: resume }
-          : { label: 'Keep trying', onPress: () => recording.keepReconnecting() },
+      secondary: { label: 'Keep trying', onPress: () => recording.keepReconnecting() },
       onClose: () => recording.keepReconnecting(),
     },
     saveFailed: {

@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -13,16 +12,15 @@ import { spacing } from '@/theme/tokens';
 
 import { describeTargetStatus, TARGET_REACHED_TEXT } from './formatTarget';
 
-/** The progress bar. It also gives the cue when the target is reached. */
+/** The progress bar. It also tells a screen reader when the target is reached. */
 export function TargetProgress({ target }: { target: WorkoutTarget }): ReactElement {
   const progress = useLiveWorkout(({ totals }) => getTargetProgress(target, totals));
   const isReached = progress === 1;
-  const hasCued = useRef(isReached);
+  const hasAnnounced = useRef(isReached);
 
   useEffect(() => {
-    if (!isReached || hasCued.current) return;
-    hasCued.current = true;
-    void notificationAsync(NotificationFeedbackType.Success);
+    if (!isReached || hasAnnounced.current) return;
+    hasAnnounced.current = true;
     AccessibilityInfo.announceForAccessibility(TARGET_REACHED_TEXT);
   }, [isReached]);
 

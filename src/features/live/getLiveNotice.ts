@@ -10,6 +10,9 @@ export function getLiveNotice({ setup, pauseReason, equipmentState }: LiveWorkou
       : 'Paused because you stopped. Start moving to carry on.';
   }
   if (pauseReason === 'disconnect') {
+    if (setup.equipment === 'dumbbell') {
+      return 'We lost your dumbbells. Resume to enter reps by hand, or end the workout here.';
+    }
     return equipmentState === 'unavailable'
       ? 'Turn Bluetooth on to carry on.'
       : `Looking for your ${name}. We’ll carry on as soon as we connect.`;

@@ -1,3 +1,4 @@
+import type { AppStateMonitor } from '@/services/appState';
 import type { Cancel, Clock } from '@/services/clock';
 
 import type { CheckpointStorage } from './CheckpointStorage';
@@ -8,13 +9,13 @@ import type { WorkoutClock } from './WorkoutClock';
 import { requiresConnection } from './workoutSetup';
 
 interface ActiveWorkoutDependencies {
-  checkpoints: CheckpointStorage;
+  appState: AppStateMonitor;
   clock: Clock;
   devices: DeviceProvider;
   getWeightKg: () => number | null;
   onSnapshot: (workout: LiveWorkout) => void;
-  /** Called once per workout, when the equipment first connects. */
-  onFirstConnection: () => void;
+  /** Called when the workout acquires a Bluetooth device, and on each change of its status. */
+  onDeviceStatus: () => void;
   onExpired: () => void;
 }
 
@@ -27,9 +28,9 @@ const RECENT_SAMPLE_COUNT = 60;
 /** Drives one recorder from the clock and the equipment, checkpoints it and publishes snapshots. */
 export class ActiveWorkout {
   private readonly link: EquipmentLink;
+  private readonly unsubscribeFromForeground: Cancel;
   private cancelTick: Cancel | undefined;
   private isStopped = false;
-  private hasReportedConnection = false;
   private snapshotKey = '';
   private checkpointKey = '';
   private hasCheckpointFailed = false;
@@ -39,6 +40,7 @@ export class ActiveWorkout {
   constructor(
     readonly recorder: WorkoutRecorder,
     readonly workoutClock: WorkoutClock,
+    readonly checkpoints: CheckpointStorage,
     private readonly dependencies: ActiveWorkoutDependencies,
   ) {
     this.link = new EquipmentLink(dependencies.devices, {
@@ -48,6 +50,10 @@ export class ActiveWorkout {
       onStrapHeartRate: (heartRateBpm) =>
         this.update((timeMs) => recorder.addHeartRate('strap', heartRateBpm, timeMs)),
       onStatusChange: () => this.applyConnectionStatus(),
+    });
+    this.unsubscribeFromForeground = dependencies.appState.subscribeToForeground(() => {
+      workoutClock.noteBackgroundTime();
+      this.update();
     });
   }
 
@@ -60,13 +66,15 @@ export class ActiveWorkout {
     this.cancelTick = this.dependencies.clock.setTimeout(() => this.startTicking(), delayMs);
   }
 
+  /** Does nothing on a second call or after `stop`. */
   connect(): void {
-    this.link.open(this.recorder.header.setup.equipment);
+    if (!this.isStopped && !this.link.isOpen) this.link.open(this.recorder.header.setup.equipment);
   }
 
   stop(): void {
     this.isStopped = true;
     this.cancelTick?.();
+    this.unsubscribeFromForeground();
     this.link.close();
   }
 
@@ -74,6 +82,7 @@ export class ActiveWorkout {
   update(applyEvent?: (timeMs: number) => void): void {
     if (this.isStopped) return;
     const { recorder } = this;
+    if (!this.dependencies.appState.isForeground()) this.workoutClock.noteBackgroundTime();
     const timeMs = this.workoutClock.getTimeMs();
     recorder.advanceTo(timeMs);
     applyEvent?.(timeMs);
@@ -113,10 +122,7 @@ export class ActiveWorkout {
 
   private applyConnectionStatus(): void {
     const { link, recorder } = this;
-    if (link.hasConnected && !this.hasReportedConnection) {
-      this.hasReportedConnection = true;
-      this.dependencies.onFirstConnection();
-    }
+    if (link.hasLease) this.dependencies.onDeviceStatus();
     this.applyAction((timeMs) => {
       // Dumbbells that never connect are entered manually, which is not a disconnection.
       if (link.hasConnected || requiresConnection(recorder.header.setup.equipment)) {
@@ -137,7 +143,7 @@ export class ActiveWorkout {
     ].join();
     if (key === this.checkpointKey) return;
     this.checkpointKey = key;
-    this.dependencies.checkpoints.write(this.recorder.getCheckpoint()).then(
+    this.checkpoints.write(this.recorder.getCheckpoint()).then(
       () => (this.hasCheckpointFailed = false),
       () => (this.hasCheckpointFailed = true),
     );

@@ -54,22 +54,24 @@ export class CheckpointStorage {
 
   constructor(private readonly storage: JsonStorage) {}
 
-  /** An unreadable chunk loses only its own elements; the totals are in the head. */
-  async read(): Promise<Checkpoint | null> {
-    const head = await this.storage.read<Head>(HEAD_KEY);
-    const header = head && (await this.storage.read<WorkoutHeader>(HEADER_KEY));
-    if (!head || !header || header.id !== head.workoutId) return null;
+  /** Rejects when the storage fails, so that a failure is not mistaken for "no checkpoint". */
+  read(): Promise<Checkpoint | null> {
+    return this.runInOrder(async () => {
+      const head = await this.readRecord<Head>(HEAD_KEY);
+      const header = head && (await this.readRecord<WorkoutHeader>(HEADER_KEY));
+      if (!head || !header || header.id !== head.workoutId) return null;
 
-    const logs = mapLogs((): unknown[] => []);
-    for (const name of LOG_NAMES) {
-      const { chunkCount, tail } = head.logs[name];
-      const chunks = await this.storage.readMany<unknown[]>(listChunkKeys(name, chunkCount));
-      const elements = chunks.flatMap((chunk) => chunk ?? []);
-      this.cursors[name] = { chunkCount, elementCount: elements.length };
-      logs[name] = elements.concat(tail);
-    }
-    this.storedWorkoutId = header.id;
-    return { header, state: head.state, isEnded: head.isEnded, logs: logs as RecorderLogs };
+      const logs = mapLogs((): unknown[] => []);
+      for (const name of LOG_NAMES) {
+        const { chunkCount, tail } = head.logs[name];
+        const keys = listChunkKeys(name, chunkCount);
+        const elements = (await Promise.all(keys.map((key) => this.readChunk(key)))).flat();
+        this.cursors[name] = { chunkCount, elementCount: elements.length };
+        logs[name] = elements.concat(tail);
+      }
+      this.storedWorkoutId = header.id;
+      return { header, state: head.state, isEnded: head.isEnded, logs: logs as RecorderLogs };
+    });
   }
 
   /** After a rejection, the next call also writes whatever this one did not. */
@@ -105,6 +107,26 @@ export class CheckpointStorage {
       this.storedWorkoutId = null;
       await this.storage.remove(HEADER_KEY, ...chunkKeys);
     });
+  }
+
+  /** Returns null for a value that is missing or is not JSON. */
+  private async readRecord<Value>(key: string): Promise<Value | null> {
+    try {
+      return await this.storage.readOrThrow<Value>(key);
+    } catch (error) {
+      if (error instanceof SyntaxError) return null;
+      throw error;
+    }
+  }
+
+  /** A chunk that fails twice loses only its own elements; the totals are in the head. */
+  private async readChunk(key: string): Promise<unknown[]> {
+    const readOnce = (): Promise<unknown[] | null> => this.readRecord<unknown[]>(key);
+    return (
+      (await readOnce()
+        .catch(readOnce)
+        .catch(() => null)) ?? []
+    );
   }
 
   private async writeFullChunks(

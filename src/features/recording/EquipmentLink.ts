@@ -19,6 +19,7 @@ interface EquipmentListener {
 /** Holds the leases of one workout: its equipment and any paired heart-rate strap. */
 export class EquipmentLink {
   deviceName: string | null = null;
+  isOpen = false;
   hasConnected = false;
   private equipmentLease: ConnectionLease | undefined;
   private strapLease: ConnectionLease | undefined;
@@ -34,12 +35,17 @@ export class EquipmentLink {
     return state === 'connecting' && this.hasConnected ? 'reconnecting' : state;
   }
 
+  get hasLease(): boolean {
+    return this.equipmentLease !== undefined || this.strapLease !== undefined;
+  }
+
   get resistanceRange(): ResistanceRange | null {
     return this.equipmentLease?.store.getState().resistanceRange ?? null;
   }
 
   open(equipment: Equipment): void {
     const { devices, listener } = this;
+    this.isOpen = true;
     const strap = devices.findPairedDevice('hrm');
     this.strapLease = strap && devices.acquireConnection(strap.id);
     this.strapLease?.subscribeToMeasurements(({ heartRateBpm }) =>

@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Sample, StrengthSet, WorkoutSession } from '@/api/types';
+import type { AppStateMonitor } from '@/services/appState';
 import type { BackgroundExecution } from '@/services/backgroundExecution';
 import type { Clock } from '@/services/clock';
 import type { JsonStorage } from '@/storage/JsonStorage';
 
 import { ActiveWorkout } from './ActiveWorkout';
-import { CheckpointStorage } from './CheckpointStorage';
+import { CheckpointSlots } from './CheckpointSlots';
+import type { CheckpointStorage } from './CheckpointStorage';
 import type { DeviceProvider } from './EquipmentLink';
 import type { LiveWorkout } from './liveWorkout';
 import { MIN_WORKOUT_DURATION_SEC } from './recorder/limits';
@@ -15,6 +17,7 @@ import { WorkoutClock } from './WorkoutClock';
 import type { WorkoutSetup } from './workoutSetup';
 
 interface RecordingDependencies {
+  appState: AppStateMonitor;
   backgroundExecution: BackgroundExecution;
   clock: Clock;
   devices: DeviceProvider;
@@ -48,13 +51,13 @@ export class RecordingManager {
     saveState: 'idle',
     savedWorkout: null,
   }));
-  private readonly checkpoints: CheckpointStorage;
+  private readonly slots: CheckpointSlots;
   private active: ActiveWorkout | null = null;
-  private isConnectionOpen = false;
+  private isDisposed = false;
   private cancelSaveRetry: (() => void) | undefined;
 
   constructor(private readonly dependencies: RecordingDependencies) {
-    this.checkpoints = new CheckpointStorage(dependencies.storage);
+    this.slots = new CheckpointSlots(dependencies.storage);
   }
 
   /**
@@ -62,11 +65,21 @@ export class RecordingManager {
    * One that had already ended is saved again.
    */
   async load(): Promise<void> {
-    const checkpoint = await this.checkpoints.read();
-    if (!checkpoint) return;
-    const workoutClock = new WorkoutClock(this.dependencies.clock, checkpoint.state.timeMs);
-    const active = this.activate(new WorkoutRecorder(checkpoint.header, checkpoint), workoutClock);
+    const stored = await this.slots.findCheckpoint();
+    if (!stored || this.active || this.isDisposed) return;
+    const { slot, checkpoint } = stored;
+    this.slots.markRestored(slot);
+    const active = this.activate(
+      new WorkoutRecorder(checkpoint.header, checkpoint),
+      new WorkoutClock(this.dependencies.clock, checkpoint.state.timeMs),
+      slot,
+    );
     if (checkpoint.isEnded) await this.save(active);
+  }
+
+  /** Restores a workout whose checkpoint could not be read earlier. */
+  async refresh(): Promise<void> {
+    if (!this.active) await this.load();
   }
 
   setPendingSetup(pendingSetup: WorkoutSetup): void {
@@ -85,8 +98,7 @@ export class RecordingManager {
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       utcOffsetMin: 0 - new Date(startedAtMs).getTimezoneOffset(),
     });
-    this.activate(recorder, workoutClock);
-    this.openConnection();
+    this.activate(recorder, workoutClock, this.slots.getFreeSlot()).connect();
   }
 
   pause(): void {
@@ -94,7 +106,8 @@ export class RecordingManager {
   }
 
   resume(): void {
-    this.openConnection();
+    // A restored workout takes no equipment until now.
+    this.active?.connect();
     this.applyAction((recorder, timeMs) => recorder.resume(timeMs));
   }
 
@@ -140,10 +153,10 @@ export class RecordingManager {
   }
 
   async discard(): Promise<void> {
-    if (!this.active || this.store.getState().saveState === 'saving') return;
+    const { active } = this;
+    if (!active || this.store.getState().saveState === 'saving') return;
     this.stopRecording();
-    await this.clearCheckpoint();
-    this.deactivate(null);
+    await this.deactivate(active, null);
   }
 
   /** Resolves as soon as no workout is active. */
@@ -160,30 +173,28 @@ export class RecordingManager {
 
   /** Keeps the checkpoint, so the next `load` restores an active workout. */
   dispose(): void {
+    this.isDisposed = true;
     if (this.active) this.stopRecording();
   }
 
-  private activate(recorder: WorkoutRecorder, workoutClock: WorkoutClock): ActiveWorkout {
-    const { backgroundExecution, clock, devices, getWeightKg } = this.dependencies;
-    const active: ActiveWorkout = new ActiveWorkout(recorder, workoutClock, {
-      checkpoints: this.checkpoints,
+  private activate(
+    recorder: WorkoutRecorder,
+    workoutClock: WorkoutClock,
+    checkpoints: CheckpointStorage,
+  ): ActiveWorkout {
+    const { appState, backgroundExecution, clock, devices, getWeightKg } = this.dependencies;
+    const active: ActiveWorkout = new ActiveWorkout(recorder, workoutClock, checkpoints, {
+      appState,
       clock,
       devices,
       getWeightKg,
       onSnapshot: (workout) => this.store.setState({ workout }),
-      onFirstConnection: () => backgroundExecution.start(recorder.header.setup.title),
+      onDeviceStatus: () => backgroundExecution.start(recorder.header.setup.title),
       onExpired: () => void (isTooShort(recorder) ? this.discard() : this.save(active)),
     });
     this.active = active;
     active.startTicking();
     return active;
-  }
-
-  /** A restored workout takes no equipment until the user resumes it. */
-  private openConnection(): void {
-    if (!this.active || this.isConnectionOpen || this.store.getState().saveState !== 'idle') return;
-    this.isConnectionOpen = true;
-    this.active.connect();
   }
 
   private applyAction(applyChange: (recorder: WorkoutRecorder, timeMs: number) => void): void {
@@ -198,16 +209,15 @@ export class RecordingManager {
     this.store.setState({ saveState: 'saving' });
     const workout = active.recorder.finish(active.workoutClock.getTimeMs(), getWeightKg());
     try {
-      // The server keeps the first upload of an id, so a workout must not resume once it may be queued.
-      await this.checkpoints.write({ ...active.recorder.getCheckpoint(), isEnded: true });
+      await active.checkpoints.write(active.recorder.getCheckpoint());
       await workouts.save(workout, active.recorder.samples);
     } catch {
       this.store.setState({ saveState: 'failed' });
+      if (this.isDisposed) return;
       this.cancelSaveRetry = clock.setTimeout(() => void this.save(active), SAVE_RETRY_DELAY_MS);
       return;
     }
-    await this.clearCheckpoint();
-    this.deactivate(workout);
+    await this.deactivate(active, workout);
   }
 
   private stopRecording(): void {
@@ -216,14 +226,14 @@ export class RecordingManager {
     this.dependencies.backgroundExecution.stop();
   }
 
-  /** A checkpoint that cannot be removed is handled by the next `load`, or overwritten. */
-  private clearCheckpoint(): Promise<void> {
-    return this.checkpoints.clear().catch(() => undefined);
-  }
-
-  private deactivate(savedWorkout: WorkoutSession | null): void {
+  private async deactivate(
+    active: ActiveWorkout,
+    savedWorkout: WorkoutSession | null,
+  ): Promise<void> {
+    // A checkpoint that cannot be removed is handled by the next launch, or overwritten.
+    await active.checkpoints.clear().catch(() => undefined);
+    if (this.active !== active) return;
     this.active = null;
-    this.isConnectionOpen = false;
     this.store.setState({ pendingSetup: null, workout: null, saveState: 'idle', savedWorkout });
   }
 }

@@ -102,3 +102,58 @@ it('saves a restored workout that is older than 12 hours', async () => {
   await harness.recording.waitUntilIdle();
   expect(harness.saved).toMatchObject([{ workout: { endedAt: '2026-06-01T07:01:00.000Z' } }]);
 });
+
+it('never stores an ended workout as resumable while saving it again', async () => {
+  const harness = await startRide(62);
+  harness.isFailingSaves = true;
+  await harness.recording.end();
+  const next = new RecordingHarness(harness.storage.clone());
+  const multiSet = jest.spyOn(next.storage, 'multiSet');
+  await next.recording.load();
+  const heads = multiSet.mock.calls.flat(2).filter(([key]) => key === 'v1/head');
+  expect(new Set(heads.map(([, text]) => JSON.parse(text).isEnded))).toEqual(new Set([true]));
+});
+
+describe('after a failed read of the checkpoint', () => {
+  async function relaunchWithReadFailure(failingKey) {
+    const previous = await startRide(90);
+    previous.recording.dispose();
+    const harness = new RecordingHarness(previous.storage.clone());
+    const getItem = jest.spyOn(harness.storage, 'getItem').mockImplementation(async (key) => {
+      if (key !== failingKey) return harness.storage.values.get(key) ?? null;
+      getItem.mockRestore();
+      throw new Error('database is locked');
+    });
+    await harness.recording.load();
+    return harness;
+  }
+
+  it.each(['v1/head', 'v1/header', 'v1/samples/1'])(
+    'a refresh restores every sample when %s failed',
+    async (key) => {
+      const harness = await relaunchWithReadFailure(key);
+      await harness.recording.refresh();
+      await harness.recording.end();
+      expect(harness.saved[0].samples).toHaveLength(90);
+    },
+  );
+
+  it.each(['end', 'discard'])('the workout survives a new start and %s', async (action) => {
+    const harness = await relaunchWithReadFailure('v1/head');
+    harness.recording.start(FREE_RIDE);
+    await harness.send(70);
+    await harness.recording[action]();
+    expect((await harness.relaunch()).workout.totals.durationSec).toBe(90);
+  });
+
+  it('both workouts survive a kill during the new one', async () => {
+    const harness = await relaunchWithReadFailure('v1/head');
+    harness.recording.start(FREE_RIDE);
+    await harness.send(70);
+    const { recording, saved } = await harness.relaunch();
+    await recording.end();
+    await recording.refresh();
+    await recording.end();
+    expect(saved.map(({ samples }) => samples.length)).toEqual([90, 70]);
+  });
+});
