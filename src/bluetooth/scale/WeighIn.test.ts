@@ -23,11 +23,11 @@ beforeEach(() => {
 
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
-async function startWeighIn() {
+async function startWeighIn(loadCredentials = async () => credentials) {
   reports = [];
   const user = {
     profile: { sex: 'female', birthYear: 1990, heightCm: 172.4 },
-    loadCredentials: async () => credentials,
+    loadCredentials,
     saveCredentials: async (value) => void (credentials = value),
   };
   const weighIn = new WeighIn(connection.acquireLease(), systemClock, user, (progress) =>
@@ -214,6 +214,11 @@ describe('a weight-only scale', () => {
     expect(reports.at(-1).status).toBe('measuring');
     expect(scale.isConnected).toBe(false);
   });
+});
+
+test('a failed read of the credentials takes no user slot', async () => {
+  await startWeighIn(() => Promise.reject(new Error('database is locked')));
+  expect(scale.consentCodes).toEqual([]);
 });
 
 describe('a scale without a free user slot', () => {

@@ -73,7 +73,9 @@ async function registerUser(
 }
 
 async function obtainConsent(controlPoint: ControlPoint, user: ScaleUser): Promise<UserSelection> {
-  const storedCredentials = await user.loadCredentials();
+  const storedCredentials = await user.loadCredentials().catch(() => undefined);
+  // After a failed read, registering again would take a second user slot.
+  if (storedCredentials === undefined) return null;
   if (storedCredentials) {
     const resultCode = await sendConsent(controlPoint, storedCredentials);
     if (resultCode === ResultCode.success) return storedCredentials.userIndex;
