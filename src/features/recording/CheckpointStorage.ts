@@ -57,8 +57,8 @@ export class CheckpointStorage {
   /** Rejects when the storage fails, so that a failure is not mistaken for "no checkpoint". */
   read(): Promise<Checkpoint | null> {
     return this.runInOrder(async () => {
-      const head = await this.readRecord<Head>(HEAD_KEY);
-      const header = head && (await this.readRecord<WorkoutHeader>(HEADER_KEY));
+      const head = await this.storage.read<Head>(HEAD_KEY);
+      const header = head && (await this.storage.read<WorkoutHeader>(HEADER_KEY));
       if (!head || !header || header.id !== head.workoutId) return null;
 
       const logs = mapLogs((): unknown[] => []);
@@ -109,19 +109,9 @@ export class CheckpointStorage {
     });
   }
 
-  /** Returns null for a value that is missing or is not JSON. */
-  private async readRecord<Value>(key: string): Promise<Value | null> {
-    try {
-      return await this.storage.readOrThrow<Value>(key);
-    } catch (error) {
-      if (error instanceof SyntaxError) return null;
-      throw error;
-    }
-  }
-
   /** A chunk that fails twice loses only its own elements; the totals are in the head. */
   private async readChunk(key: string): Promise<unknown[]> {
-    const readOnce = (): Promise<unknown[] | null> => this.readRecord<unknown[]>(key);
+    const readOnce = (): Promise<unknown[] | null> => this.storage.read<unknown[]>(key);
     return (
       (await readOnce()
         .catch(readOnce)

@@ -58,6 +58,11 @@ async function startConnecting(configure = () => {}) {
 }
 
 describe('state', () => {
+  test('a failed storage read still gives a state', async () => {
+    jest.spyOn(storage, 'read').mockRejectedValue(new Error('database is locked'));
+    expect((await launchCentral()).getState()).toBe('on');
+  });
+
   test('nothing prompts before the permission is requested', async () => {
     const central = await launchCentral({ requestsPermission: false });
     expect(central.getState()).toBe('permissionNotRequested');

@@ -116,8 +116,10 @@ export class BlePlxCentral implements BluetoothCentral {
   }
 
   private async refreshState(): Promise<void> {
+    // If the read fails, the app offers the request again.
     const wasRequested =
-      (await this.storage.read<boolean>(PERMISSION_REQUESTED_KEY)) ?? this.wasPermissionRequested;
+      (await this.storage.read<boolean>(PERMISSION_REQUESTED_KEY).catch(() => null)) ??
+      this.wasPermissionRequested;
     // On iOS the manager itself reports a refusal, as the Unauthorized state.
     const canCreateManager =
       Platform.OS === 'android' ? await checkAndroidPermissions() : wasRequested;
