@@ -1,5 +1,5 @@
 import type { BodyRecord, Sample, WorkoutSession } from '@/api/types';
-import { isInRange, SAMPLE_RANGES } from '@/features/recording/recorder/limits';
+import { SAMPLE_RANGES } from '@/features/recording/recorder/limits';
 import {
   assignWallClockTimes,
   listActiveIntervals,
@@ -11,6 +11,7 @@ import type {
   SeriesPoint,
   TimeInterval,
 } from '@/services/healthStore';
+import { isInRange } from '@/units/numbers';
 
 /** One hour at full resolution. It keeps a Health Connect series far below 1 MB per record. */
 export const MAX_SERIES_POINT_COUNT = 3600;
