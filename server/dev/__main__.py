@@ -1,15 +1,13 @@
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+import sys
 
-import psycopg
 import typer
 import uvicorn
-from redis import Redis, RedisError
 
 from dev.app import create_dev_app
 from dev.content import seed_content
 from dev.databases import create_database, delete_redis_keys, drop_database
 from dev.demo.seed import seed_database
+from dev.diagnostics import find_service_problem
 from dev.settings import load_dev_settings
 from homestretch.clock import SystemClock
 from homestretch.database import create_database_engine, migrate_database, open_db_session
@@ -19,27 +17,18 @@ cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_
 settings = load_dev_settings()
 
 
-@contextmanager
-def explain_connection_errors() -> Iterator[None]:
-    try:
-        yield
-    except (psycopg.OperationalError, RedisError) as error:
-        is_redis = isinstance(error, RedisError)
-        service, variable = ("Redis", "REDIS_URL") if is_redis else ("PostgreSQL", "DATABASE_URL")
-        cause = str(error).splitlines()[0]
-        typer.echo(f"{service} is unreachable; start it or set {variable} ({cause})", err=True)
-        raise typer.Exit(1) from error
+def require_services() -> None:
+    if problem := find_service_problem(settings.database_url, settings.redis_url):
+        sys.exit(problem)
 
 
 @cli.command("prepare")
 def prepare_database(reset: bool = False) -> None:
     """Create, migrate and seed the database. --reset drops it first."""
-    with explain_connection_errors():
-        Redis.from_url(settings.redis_url, socket_timeout=3).ping()
-        if reset:
-            drop_dev_database()
-        with suppress(psycopg.errors.DuplicateDatabase):
-            create_database(settings.database_url)
+    require_services()
+    if reset:
+        drop_dev_database()
+    create_database(settings.database_url)
     engine = create_database_engine(settings.database_url)
     migrate_database(engine)
     with open_db_session(engine) as db_session, db_session.begin():
@@ -51,9 +40,9 @@ def prepare_database(reset: bool = False) -> None:
 @cli.command("drop")
 def drop_dev_database() -> None:
     """Drop the database and delete the Redis keys under REDIS_KEY_PREFIX."""
-    with explain_connection_errors():
-        drop_database(settings.database_url)
-        delete_redis_keys(settings)
+    require_services()
+    drop_database(settings.database_url)
+    delete_redis_keys(settings)
 
 
 @cli.command("api")

@@ -16,26 +16,39 @@ DATABASE_URL = os.environ.get(
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
 
 
+def get_database_name(database_url: str) -> str:
+    return make_url(database_url).database or ""
+
+
 def replace_database_name(database_url: str, database_name: str) -> str:
     return make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
 
 
-def execute_database_statement(database_url: str, statement: sql.SQL) -> None:
-    """Run `statement` from the maintenance database, with `{}` as the name in `database_url`."""
-    database_name = sql.Identifier(make_url(database_url).database or "")
-    with psycopg.connect(
+def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
+    return psycopg.connect(
         database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SEC
-    ) as connection:
-        connection.execute(statement.format(database_name))
+    )
 
 
 def create_database(database_url: str) -> None:
-    statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-    execute_database_statement(database_url, statement)
+    """Do nothing when the database exists."""
+    name = get_database_name(database_url)
+    with connect_to_maintenance_database(database_url) as connection:
+        if connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount == 0:
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+            connection.execute(statement.format(sql.Identifier(name)))
 
 
 def drop_database(database_url: str) -> None:
-    execute_database_statement(database_url, sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+    name = get_database_name(database_url)
+    with connect_to_maintenance_database(database_url) as connection:
+        # WITH (FORCE) would need a superuser whenever autovacuum is running in the database.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = %s AND usename = current_user AND pid <> pg_backend_pid()",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 def delete_redis_keys(settings: Settings) -> None:

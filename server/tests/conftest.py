@@ -18,6 +18,7 @@ from dev.databases import (
     drop_database,
     replace_database_name,
 )
+from dev.diagnostics import find_service_problem
 from dev.fakes import FakeIdentityVerifier, FakeMailer
 from homestretch.app import create_app
 from homestretch.auth.service import sign_in
@@ -28,6 +29,11 @@ from homestretch.tables import metadata
 from homestretch.users.service import get_or_create_user
 from tests.factories import build_profile
 from tests.support import FakeClock, Member
+
+
+def pytest_sessionstart():
+    if problem := find_service_problem(DATABASE_URL, REDIS_URL):
+        raise pytest.UsageError(problem)
 
 
 @contextmanager

@@ -1,10 +1,12 @@
 from datetime import timedelta
 
 import pytest
-from sqlmodel import select
+from sqlalchemy import make_url
+from sqlmodel import col, select
 
 from dev.app import create_dev_app
 from dev.demo import seed
+from dev.diagnostics import find_postgresql_problem, find_redis_problem, find_service_problem
 from homestretch.workouts.models import WorkoutSessionRow
 from tests.factories import build_profile
 from tests.member_data import dump_tables
@@ -63,3 +65,49 @@ def test_seed_at_the_start_of_a_week_gives_each_member_and_the_demo_login_a_work
 
     query = select(WorkoutSessionRow.user_id).where(WorkoutSessionRow.started_at >= week_start)
     assert len(set(db_session.exec(query))) == len(seed.MEMBER_NAMES) + 1
+
+
+@pytest.mark.parametrize("day_offset", range(7))
+def test_latest_demo_workout_is_a_ride_on_every_weekday(
+    seed_at, db_session, monkeypatch, day_offset
+):
+    monkeypatch.setattr(seed, "MEMBER_NAMES", [])
+
+    seed_at(INITIAL_TIME + timedelta(days=day_offset))
+
+    query = select(WorkoutSessionRow.equipment).order_by(col(WorkoutSessionRow.started_at).desc())
+    assert db_session.exec(query).first() == "bike"
+
+
+@pytest.mark.usefixtures("catalogue")
+def test_demo_devices_have_a_manual_except_the_strap(seed_at, client):
+    seed_at(INITIAL_TIME)
+    token = client.post("/dev/sign-in", json={"email": "demo@homestretch.test"}).json()["token"]
+    client.headers["Authorization"] = f"Bearer {token}"
+
+    statuses = {
+        device["kind"]: client.get(f"/manuals/{device['model']}").status_code
+        for device in client.get("/devices").json()
+    }
+
+    assert statuses == {"bike": 200, "rower": 200, "scale": 200, "hrm": 404}
+
+
+def test_working_services_have_no_problem(settings):
+    assert find_service_problem(settings.database_url, settings.redis_url) is None
+
+
+def test_refused_login_is_not_reported_as_an_outage(database_url):
+    url = make_url(database_url).set(username="absent_role").render_as_string(False)
+
+    assert find_postgresql_problem(url).startswith("PostgreSQL refused the login")
+
+
+def test_stopped_postgresql_is_reported(closed_port):
+    problem = find_postgresql_problem(f"postgresql://postgres@127.0.0.1:{closed_port}/absent")
+
+    assert problem.startswith("PostgreSQL is unreachable (Connection refused)")
+
+
+def test_stopped_redis_is_reported(closed_port):
+    assert "set REDIS_URL" in find_redis_problem(f"redis://127.0.0.1:{closed_port}")

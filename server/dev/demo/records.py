@@ -8,6 +8,7 @@ from uuid import UUID
 
 from dev.content import SAMPLE_CLASS_ID
 from dev.demo.samples import generate_cardio_samples, generate_strength_samples
+from homestretch.admin.labels import FREE_WORKOUTS
 from homestretch.body.schemas import BodyRecord, BodySource
 from homestretch.workouts.schemas import (
     Equipment,
@@ -17,13 +18,6 @@ from homestretch.workouts.schemas import (
     WorkoutSource,
 )
 
-TITLES = {
-    Equipment.BIKE: "Free ride",
-    Equipment.ROWER: "Free row",
-    Equipment.SKI: "Free ski",
-    Equipment.ELLIPTICAL: "Free stride",
-    Equipment.DUMBBELL: "Free lift",
-}
 DURATIONS_MIN = {
     Equipment.BIKE: [25, 30, 30, 40, 45],
     Equipment.ROWER: [20, 20, 25, 30],
@@ -83,7 +77,7 @@ def generate_workout(
         id=workout_id,
         source=WorkoutSource.FREE,
         ref_id=None,
-        title=TITLES[equipment],
+        title=FREE_WORKOUTS[equipment],
         equipment=equipment,
         started_at=started_at,
         ended_at=started_at + timedelta(seconds=duration_sec),

@@ -26,7 +26,7 @@ MACHINE_MODELS = {
 }
 
 
-def plan_intensities(random: Random, duration_sec: int) -> list[float]:
+def generate_intensities(random: Random, duration_sec: int) -> list[float]:
     """Return one target per second, where 1 is the effort that can be held for an hour."""
     effort_sec, recovery_sec, effort = random.choice(
         [(60, 90, 1.35), (120, 90, 1.2), (180, 120, 1.12), (300, 90, 1.02)]
@@ -58,7 +58,7 @@ def generate_cardio_samples(
 ) -> list[Sample]:
     """`fitness` scales power; 1 is an average member."""
     model = MACHINE_MODELS[equipment]
-    intensities = plan_intensities(random, duration_sec)
+    intensities = generate_intensities(random, duration_sec)
     heart_rates = generate_heart_rates(intensities)
     samples: list[Sample] = []
     output = intensities[0]

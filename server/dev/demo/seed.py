@@ -31,11 +31,12 @@ DEMO_SCHEDULE = {
     SATURDAY: [Equipment.BIKE],
     SUNDAY: [Equipment.SKI, Equipment.ELLIPTICAL, Equipment.DUMBBELL],
 }
+# Pairing adopts a restored device of the same model, so these are the models of the simulators.
 DEMO_DEVICES = [
-    (DeviceKind.BIKE, DeviceProtocol.FTMS, "Garage bike"),
-    (DeviceKind.ROWER, DeviceProtocol.FTMS, "Rower"),
-    (DeviceKind.HRM, DeviceProtocol.HRS, "Chest strap"),
-    (DeviceKind.SCALE, DeviceProtocol.VENDOR, "Bathroom scale"),
+    (DeviceKind.BIKE, DeviceProtocol.FTMS, "Garage bike", "HS Bike 1"),
+    (DeviceKind.ROWER, DeviceProtocol.FTMS, "Rower", "HS Row 1"),
+    (DeviceKind.HRM, DeviceProtocol.HRS, "Chest strap", "HS Pulse 1"),
+    (DeviceKind.SCALE, DeviceProtocol.VENDOR, "Bathroom scale", "HS Scale 1"),
 ]
 MEMBER_NAMES = [
     "Priya N",
@@ -120,36 +121,46 @@ def seed_body_records(db_session: Session, user: UserRow, now: datetime) -> None
             create_body_record(db_session, user.id, record)
 
 
-def seed_demo_workouts(db_session: Session, user: UserRow, now: datetime) -> None:
-    workout_ids = list_record_ids(db_session, WorkoutSessionRow, user)
+def iterate_demo_start_times(user: UserRow, now: datetime) -> Iterator[datetime]:
     latest_start = now - timedelta(hours=1)
     for day in iterate_days(user.created_at, now):
-        workout_id = uuid5(user.id, f"workout:{day.date()}")
-        if workout_id in workout_ids:
-            continue
         random = Random(day.toordinal())
         started_at = day + timedelta(hours=random.choice([7, 17, 18]), minutes=random.randrange(60))
-        fitness = 0.8 + 0.4 * compute_progress(user, day)
         if day.weekday() == MONDAY:
             # Earlier than usual if necessary, so that the demo login always has a rank.
-            started_at = max(day, min(started_at, latest_start))
-            workout = generate_class_ride(workout_id, started_at, fitness)
-            create_workout(db_session, user.id, workout, now)
+            yield max(day, min(started_at, latest_start))
         elif day.weekday() in DEMO_SCHEDULE and started_at <= latest_start:
-            options = DEMO_SCHEDULE[day.weekday()]
-            equipment = options[day.toordinal() // 7 % len(options)]
+            yield started_at
+
+
+def seed_demo_workouts(db_session: Session, user: UserRow, now: datetime) -> None:
+    """The latest workout is a ride, because Free mode preselects the equipment last used."""
+    workout_ids = list_record_ids(db_session, WorkoutSessionRow, user)
+    start_times = list(iterate_demo_start_times(user, now))
+    for started_at in start_times:
+        workout_id = uuid5(user.id, f"workout:{started_at.date()}")
+        if workout_id in workout_ids:
+            continue
+        fitness = 0.8 + 0.4 * compute_progress(user, started_at)
+        if started_at.weekday() == MONDAY:
+            workout = generate_class_ride(workout_id, started_at, fitness)
+        elif started_at == start_times[-1]:
+            workout = generate_workout(workout_id, started_at, Equipment.BIKE, fitness)
+        else:
+            options = DEMO_SCHEDULE[started_at.weekday()]
+            equipment = options[started_at.toordinal() // 7 % len(options)]
             workout = generate_workout(workout_id, started_at, equipment, fitness)
-            create_workout(db_session, user.id, workout, now)
+        create_workout(db_session, user.id, workout, now)
 
 
 def seed_devices(db_session: Session, user: UserRow, now: datetime) -> None:
-    for kind, protocol, name in DEMO_DEVICES:
+    for kind, protocol, name, model in DEMO_DEVICES:
         device = Device(
             id=uuid5(user.id, kind),
             kind=kind,
             protocol=protocol,
             name=name,
-            model=None,
+            model=model,
             ble_id=None,
             last_seen_at=now - timedelta(days=1),
         )
