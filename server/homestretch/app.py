@@ -18,13 +18,14 @@ from homestretch.clock import Clock
 from homestretch.deletion.router import router as deletion_router
 from homestretch.devices.router import router as devices_router
 from homestretch.enrollments.router import router as enrollments_router
-from homestretch.error_handlers import PayloadTooLargeMiddleware, install_error_handlers
+from homestretch.error_handlers import install_error_handlers
 from homestretch.errors import ErrorResponse
 from homestretch.exports.router import router as exports_router
 from homestretch.health.router import router as health_router
 from homestretch.leaderboards.router import router as leaderboards_router
 from homestretch.mail import Mailer
 from homestretch.manuals.router import router as manuals_router
+from homestretch.middleware import CacheControlMiddleware, PayloadTooLargeMiddleware
 from homestretch.plans.router import router as plans_router
 from homestretch.push.router import router as push_router
 from homestretch.resources import Resources
@@ -79,6 +80,7 @@ def create_api() -> FastAPI:
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_SIZE_BYTES)
     app.add_middleware(PayloadTooLargeMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     return app
 
 

@@ -8,7 +8,6 @@ from fastapi.responses import JSONResponse
 from redis import RedisError
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from homestretch.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorCode, ErrorResponse
 
@@ -22,6 +21,7 @@ ERROR_CODE_BY_HTTP_STATUS = {
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
+OUTAGE_ERROR_CLASSES = (database_errors.OperationalError, database_errors.TimeoutError, RedisError)
 
 
 def create_error_response(error: ApiError) -> JSONResponse:
@@ -41,6 +41,13 @@ def describe_validation_error(error: RequestValidationError) -> str:
     return "; ".join(descriptions)
 
 
+def log_outage(error: Exception) -> str:
+    """Log `error`, and return a message without its details."""
+    message = f"{'Redis' if isinstance(error, RedisError) else 'PostgreSQL'} is unavailable"
+    logger.warning("%s: %s", message, error)
+    return message
+
+
 def install_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -57,36 +64,13 @@ def install_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code=code, message=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
-    @app.exception_handler(database_errors.OperationalError)
-    @app.exception_handler(database_errors.TimeoutError)
-    @app.exception_handler(RedisError)
     async def handle_outage(_: Request, error: Exception) -> JSONResponse:
-        message = f"{'Redis' if isinstance(error, RedisError) else 'PostgreSQL'} is unavailable"
-        logger.warning("%s: %s", message, error)
-        return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, message))
+        return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, log_outage(error)))
+
+    for error_class in OUTAGE_ERROR_CLASSES:
+        app.add_exception_handler(error_class, handle_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
         # Starlette raises `error` again after this response, so that the server logs it.
         return create_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "internal server error"))
-
-
-class PayloadTooLargeMiddleware:
-    """Replaces the plain-text 413 of `RequestBodyLimitMiddleware` with an `ErrorResponse`."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_replaced = False
-
-        async def send_or_replace(message: Message) -> None:
-            nonlocal is_replaced
-            if message["type"] == "http.response.start" and message["status"] == 413:
-                is_replaced = True
-                error = ApiError(ErrorCode.PAYLOAD_TOO_LARGE, "request body exceeds the size limit")
-                await create_error_response(error)(scope, receive, send)
-            elif not is_replaced:
-                await send(message)
-
-        await self.app(scope, receive, send_or_replace)

@@ -6,10 +6,12 @@ from email.utils import formatdate, make_msgid
 from typing import Literal, Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 from pydantic import EmailStr, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
 
 from homestretch.errors import ApiError, ErrorCode
+from homestretch.settings import EnvironmentSettings
 
 logger = logging.getLogger(__name__)
 
@@ -29,15 +31,30 @@ class Mailer(Protocol):
         """Block until `mail` is accepted, or raise `ApiError` with `MAIL_UNAVAILABLE`."""
 
 
-class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+class SmtpSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
 
     host: str
-    port: int = 587
+    # aiosmtplib's default is the standard port of `security`: 587, 465 or 25.
+    port: int | None = None
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr | None = None
     sender: EmailStr
+
+
+def describe_smtp_error(error: Exception) -> str:
+    """Omit the text of the server's reply, which can quote the recipient."""
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        error = error.recipients[0]
+    detail = error.code if isinstance(error, aiosmtplib.SMTPResponseException) else error
+    return f"{type(error).__name__} {detail}"
+
+
+def encode_domain(email: str) -> str:
+    """Write an international domain in ASCII, so that the server need not support SMTPUTF8."""
+    address = validate_email(email, test_environment=True)
+    return f"{address.local_part}@{address.ascii_domain}"
 
 
 class SmtpMailer:
@@ -48,15 +65,14 @@ class SmtpMailer:
         try:
             asyncio.run(asyncio.wait_for(self._deliver(mail), SEND_TIMEOUT_SEC))
         except (aiosmtplib.SMTPException, OSError) as error:
-            # The text of an SMTP error can quote the recipient, so only its type is logged.
-            logger.warning("SMTP delivery failed: %s", type(error).__name__)
+            logger.warning("SMTP delivery failed: %s", describe_smtp_error(error))
             raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed") from error
 
     async def _deliver(self, mail: Mail) -> None:
         settings = self._settings
         message = EmailMessage()
         message["From"] = f"Homestretch <{settings.sender}>"
-        message["To"] = mail.recipient
+        message["To"] = encode_domain(mail.recipient)
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=settings.sender.rpartition("@")[2])

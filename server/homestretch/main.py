@@ -1,4 +1,4 @@
-"""The production entry: `uvicorn homestretch.main:app`. A missing setting fails the import."""
+"""The production entry: `uvicorn homestretch.main:app`."""
 
 from homestretch.app import create_app
 from homestretch.auth.jwks_verifier import IdentitySettings, JwksIdentityVerifier
@@ -7,8 +7,8 @@ from homestretch.mail import SmtpMailer, SmtpSettings
 from homestretch.settings import Settings
 
 app = create_app(
-    Settings(),
+    Settings.load_or_exit(),
     SystemClock(),
-    SmtpMailer(SmtpSettings()),
+    SmtpMailer(SmtpSettings.load_or_exit()),
     JwksIdentityVerifier(IdentitySettings().build_provider_configs()),
 )

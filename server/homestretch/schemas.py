@@ -3,8 +3,10 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
+
+from homestretch.text import clean_line
 
 # Wide enough for any wrong phone clock, and narrow enough that date arithmetic cannot overflow.
 MIN_YEAR = 1900
@@ -28,6 +30,10 @@ def reject_nul(value: str) -> str:
     return value
 
 
+def clean_line_input(value: object) -> object:
+    return clean_line(reject_nul(value)) if isinstance(value, str) else value
+
+
 def convert_to_utc(value: datetime) -> datetime:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"year must be from {MIN_YEAR} to {MAX_YEAR}")
@@ -36,5 +42,6 @@ def convert_to_utc(value: datetime) -> datetime:
 
 # PostgreSQL cannot store NUL in text. List this after the length constraints of a field.
 NoNul = AfterValidator(reject_nul)
-Trimmed = StringConstraints(strip_whitespace=True)
+# Runs before the length constraints, though it too is listed after them.
+CleanLine = BeforeValidator(clean_line_input)
 UtcDatetime = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]

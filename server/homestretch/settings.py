@@ -1,20 +1,37 @@
+import sys
 from pathlib import Path
+from typing import Self
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class DatabaseSettings(BaseSettings):
-    """The subset that commands such as `migrate` need."""
+class EnvironmentSettings(BaseSettings):
+    """Read from environment variables of the same name in upper case. An empty one is unset."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    @classmethod
+    def load_or_exit(cls) -> Self:
+        """Exit with one line per missing or invalid variable. The lines hold no value."""
+        try:
+            return cls()
+        except ValidationError as error:
+            prefix = cls.model_config["env_prefix"]
+            lines = (
+                f"Environment variable {prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}"
+                for detail in error.errors()
+            )
+            sys.exit("\n".join(lines))
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """The subset that commands such as `migrate` need."""
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 
 
 class Settings(DatabaseSettings):
-    """Read from environment variables of the same name in upper case."""
-
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "homestretch"
     secret_key: SecretStr = Field(min_length=32)

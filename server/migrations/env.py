@@ -26,5 +26,6 @@ def run_migrations(connection: sa.Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
-    with create_database_engine(DatabaseSettings().database_url).begin() as new_connection:
+    engine = create_database_engine(DatabaseSettings.load_or_exit().database_url)
+    with engine.begin() as new_connection:
         run_migrations(new_connection)

@@ -4,7 +4,6 @@ Requests really commit, so that tests can exercise locks and concurrent transact
 """
 
 import socket
-from contextlib import contextmanager
 from uuid import uuid4
 
 import pytest
@@ -13,10 +12,7 @@ from fastapi.testclient import TestClient
 from dev.databases import (
     DATABASE_URL,
     REDIS_URL,
-    create_database,
     delete_redis_keys,
-    drop_database,
-    replace_database_name,
 )
 from dev.diagnostics import find_service_problem
 from dev.fakes import FakeIdentityVerifier, FakeMailer
@@ -28,22 +24,13 @@ from homestretch.settings import Settings
 from homestretch.tables import metadata
 from homestretch.users.service import get_or_create_user
 from tests.factories import build_profile
-from tests.support import FakeClock, Member
+from tests.smtp_server import run_smtp_server
+from tests.support import FakeClock, Member, create_temporary_database
 
 
 def pytest_sessionstart():
     if problem := find_service_problem(DATABASE_URL, REDIS_URL):
         raise pytest.UsageError(problem)
-
-
-@contextmanager
-def create_temporary_database():
-    url = replace_database_name(DATABASE_URL, f"homestretch_test_{uuid4().hex}")
-    create_database(url)
-    try:
-        yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture(scope="session")
@@ -149,3 +136,9 @@ def closed_port():
     with socket.socket() as reserved_socket:
         reserved_socket.bind(("127.0.0.1", 0))
         yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as smtp_server:
+        yield smtp_server

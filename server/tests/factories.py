@@ -81,3 +81,19 @@ def build_body_record(measured_at=INITIAL_TIME, **overrides):
         "bmi": 26.3,
         "source": "scale",
     } | overrides
+
+
+def build_enrollment(**overrides):
+    free_ride = {"equipment": "bike", "kind": "time", "value": 900}
+    return {
+        "id": str(uuid4()),
+        "planId": str(uuid4()),
+        "planTitle": "Strong Start",
+        "weeks": 2,
+        "days": [
+            {"week": 1, "day": 1, "classId": str(uuid4()), "freeTarget": None},
+            {"week": 2, "day": 3, "classId": None, "freeTarget": free_ride},
+        ],
+        "startDate": "2026-03-12",
+        "state": "active",
+    } | overrides

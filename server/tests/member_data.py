@@ -5,8 +5,7 @@ from uuid import uuid4
 
 from homestretch.exports.jobs import build_export
 from homestretch.tables import metadata
-from tests.factories import build_body_record, build_device, build_workout
-from tests.test_enrollments import build_enrollment
+from tests.factories import build_body_record, build_device, build_enrollment, build_workout
 
 
 @dataclass

@@ -1,13 +1,17 @@
 import socket
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import partialmethod
 from threading import Barrier
-from uuid import UUID
+from time import sleep
+from uuid import UUID, uuid4
 
 from fastapi.testclient import TestClient
+from sqlalchemy import text
 
+from dev.databases import DATABASE_URL, create_database, drop_database, replace_database_name
 from dev.fakes import extract_code
 
 # A Wednesday.
@@ -52,9 +56,13 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
+def post_code_request(client, email="alex@example.com", **options):
+    return client.post("/auth/email/request", json={"email": email}, **options)
+
+
 def request_code(client, mailer, email):
     """Request a sign-in code and return it."""
-    client.post("/auth/email/request", json={"email": email}).raise_for_status()
+    post_code_request(client, email).raise_for_status()
     return extract_code(mailer.sent_mails[-1])
 
 
@@ -72,6 +80,33 @@ def run_concurrently(*functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run, functions))
+
+
+@contextmanager
+def run_until_blocked(db_session, function):
+    """Yield the future of `function` once it waits for a lock of `db_session`, then commit."""
+    query = text(
+        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    with ThreadPoolExecutor(1) as executor:
+        future = executor.submit(function)
+        try:
+            while not future.done() and db_session.scalar(query) == 0:
+                sleep(0.01)
+            yield future
+            db_session.commit()
+        finally:
+            db_session.rollback()
+
+
+@contextmanager
+def create_temporary_database():
+    url = replace_database_name(DATABASE_URL, f"homestretch_test_{uuid4().hex}")
+    create_database(url)
+    try:
+        yield url
+    finally:
+        drop_database(url)
 
 
 def find_free_port():

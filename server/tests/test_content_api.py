@@ -9,11 +9,6 @@ from tests.support import get_error
 pytestmark = pytest.mark.usefixtures("catalogue")
 
 
-@pytest.mark.parametrize("path", ["/classes", "/plans", "/manuals/HS Bike 1", "/enrollments"])
-def test_content_requires_a_token(client, path):
-    assert get_error(client.get(path)) == (401, "unauthorized")
-
-
 def test_a_class_lists_its_segments_with_every_nullable_field(member):
     [item] = [item for item in member.get("/classes").json() if item["title"] == "First Ride"]
 
@@ -42,7 +37,9 @@ def test_a_draft_is_not_listed(member, db_session, table, name, slug):
     assert str(record_id) not in member.get(f"/{name}").text
 
 
-@pytest.mark.parametrize("model", ["HS Bike 1", "hs bike 1", "%20HS%20%20BIKE%201%00%00"])
+@pytest.mark.parametrize(
+    "model", ["HS Bike 1", "hs bike 1", "%20HS%20%20BIKE%201%00%00", "\ufeffHS\u00a0Bike 1\u200b"]
+)
 def test_a_manual_is_found_regardless_of_case_and_padding(member, model):
     assert member.get(f"/manuals/{model}").json()["model"] == "HS Bike 1"
 

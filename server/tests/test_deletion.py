@@ -2,11 +2,13 @@ from functools import partial
 
 import pytest
 
+from homestretch.auth.models import SignInCodeRow
 from homestretch.deletion.service import purge_user
 from homestretch.jobs.locks import try_lock_user_files
+from homestretch.users.service import lock_user
 from tests.factories import build_workout
 from tests.member_data import MEMBER_TABLE_NAMES, dump_tables, list_files, populate_member
-from tests.support import get_error, request_code, run_concurrently, verify_code
+from tests.support import get_error, request_code, run_concurrently, run_until_blocked, verify_code
 
 
 @pytest.fixture
@@ -88,3 +90,13 @@ def test_uploads_that_race_the_deletion_leave_nothing(member, engine, settings):
 
     assert {response.status_code for response in responses} <= {200, 204, 401}
     assert [name for name in MEMBER_TABLE_NAMES if dump_tables(engine)[name]] == []
+
+
+def test_deletion_does_not_deadlock_with_a_sign_in(member, client, mailer, db_session):
+    request_code(client, mailer, member.email)
+    db_session.get(SignInCodeRow, member.email, with_for_update=True)
+
+    with run_until_blocked(db_session, partial(member.delete, "/me")) as deletion:
+        lock_user(db_session, member.id)
+
+    assert deletion.result().status_code == 204

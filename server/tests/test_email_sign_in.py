@@ -4,7 +4,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from tests.member_data import dump_tables
-from tests.support import get_error, request_code, run_concurrently, verify_code
+from tests.support import get_error, post_code_request, request_code, run_concurrently, verify_code
 
 EMAIL = "alex@example.com"
 
@@ -19,10 +19,6 @@ def wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
-def post_code_request(client, email=EMAIL):
-    return client.post("/auth/email/request", json={"email": email})
-
-
 def test_first_sign_in_creates_an_account_without_a_profile(client, code):
     result = verify_code(client, EMAIL, code).json()
 
@@ -31,9 +27,10 @@ def test_first_sign_in_creates_an_account_without_a_profile(client, code):
     assert (user["email"], user["profile"]) == (EMAIL, None)
 
 
-def test_address_is_trimmed_and_case_insensitive(client, mailer, create_member):
+@pytest.mark.parametrize("typed_email", ["  Alex@Example.COM\n", f"\u202a{EMAIL}\u202c"])
+def test_address_is_cleaned_and_case_insensitive(client, mailer, create_member, typed_email):
     member = create_member(EMAIL)
-    code = request_code(client, mailer, "  Alex@Example.COM\n")
+    code = request_code(client, mailer, typed_email)
 
     assert verify_code(client, "ALEX@example.com ", code).json()["user"]["id"] == str(member.id)
 
@@ -51,7 +48,7 @@ def test_malformed_address_is_refused(client, email):
     assert get_error(post_code_request(client, email)) == (422, "invalid_request")
 
 
-@pytest.mark.parametrize("separator", [" ", "\u00a0", "\r\n"])
+@pytest.mark.parametrize("separator", [" ", "\u00a0", "\r\n", "\u200b"])
 def test_pasted_code_may_contain_whitespace(client, code, separator):
     assert verify_code(client, EMAIL, f" {code[:3]}{separator}{code[3:]} ").status_code == 200
 

@@ -1,27 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor
-from uuid import uuid4
-
 import pytest
 
-from tests.factories import build_workout
-from tests.support import get_error
-
-FREE_RIDE = {"equipment": "bike", "kind": "time", "value": 900}
-
-
-def build_enrollment(**overrides):
-    return {
-        "id": str(uuid4()),
-        "planId": str(uuid4()),
-        "planTitle": "Strong Start",
-        "weeks": 2,
-        "days": [
-            {"week": 1, "day": 1, "classId": str(uuid4()), "freeTarget": None},
-            {"week": 2, "day": 3, "classId": None, "freeTarget": FREE_RIDE},
-        ],
-        "startDate": "2026-03-12",
-        "state": "active",
-    } | overrides
+from tests.factories import build_enrollment, build_workout
+from tests.support import get_error, run_concurrently
 
 
 def save_enrollment(member, enrollment):
@@ -95,8 +75,7 @@ def test_a_late_upload_of_an_ended_enrollment_keeps_the_active_one(member):
 
 
 def test_concurrent_joins_leave_one_active_enrollment(member):
-    with ThreadPoolExecutor(6) as executor:
-        list(executor.map(lambda _: save_enrollment(member, build_enrollment()), range(6)))
+    run_concurrently(*[lambda: save_enrollment(member, build_enrollment())] * 6)
 
     assert sorted(get_states(member).values()) == ["abandoned"] * 5 + ["active"]
 

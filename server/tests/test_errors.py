@@ -44,6 +44,13 @@ def test_message_stays_short_for_thousands_of_errors(member):
     assert len(member.post("/sessions", json=upload).content) < 600
 
 
+@pytest.mark.parametrize("field_name", ["samples", "pauseIntervals"])
+def test_long_list_is_checked_only_up_to_its_first_invalid_item(member, field_name):
+    response = member.post("/sessions", json=build_workout(**{field_name: [{}] * 1000}))
+
+    assert "more errors" not in response.json()["message"]
+
+
 def test_message_names_the_limit_but_not_the_health_value(member):
     response = member.post("/body-records", json=build_body_record(weightKg=263.7))
 

@@ -2,18 +2,18 @@ import re
 import socket
 
 import pytest
+from pydantic import SecretStr
 
 from homestretch.mail import SmtpMailer, SmtpSettings
-from tests.smtp_server import run_smtp_server
-from tests.support import get_error, verify_code
+from tests.smtp_server import (
+    SMTP_PASSWORD,
+    SMTP_USERNAME,
+    create_certificate,
+    run_secure_smtp_server,
+)
+from tests.support import get_error, post_code_request, verify_code
 
 EMAIL = "alex@example.com"
-
-
-@pytest.fixture
-def smtp_server():
-    with run_smtp_server() as smtp_server:
-        yield smtp_server
 
 
 @pytest.fixture
@@ -26,10 +26,6 @@ def smtp_settings(smtp_server):
 @pytest.fixture
 def mailer(smtp_settings):
     return SmtpMailer(smtp_settings)
-
-
-def post_code_request(client):
-    return client.post("/auth/email/request", json={"email": EMAIL})
 
 
 def test_mailed_code_signs_in(client, smtp_server):
@@ -68,3 +64,40 @@ def test_code_is_not_sent_unencrypted_when_starttls_is_missing(client, smtp_sett
 
     assert get_error(post_code_request(client)) == (503, "mail_unavailable")
     assert smtp_server.handler.messages == []
+
+
+def test_international_domain_is_sent_in_ascii(client, smtp_server):
+    post_code_request(client, "alex@bücher.example.com")
+
+    assert smtp_server.handler.messages[0]["To"] == "alex@xn--bcher-kva.example.com"
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+class TestEncryptedServerWithLogin:
+    @pytest.fixture
+    def smtp_server(self, security, tmp_path, monkeypatch):
+        certificate_path = create_certificate(tmp_path)
+        monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+        with run_secure_smtp_server(security, certificate_path) as smtp_server:
+            yield smtp_server
+
+    @pytest.fixture
+    def smtp_settings(self, smtp_settings, security):
+        login = {"username": SMTP_USERNAME, "password": SecretStr(SMTP_PASSWORD)}
+        return smtp_settings.model_copy(update=login | {"security": security})
+
+    def test_accepts_the_code(self, client, smtp_server):
+        assert post_code_request(client).status_code == 204
+        assert len(smtp_server.handler.messages) == 1
+
+    def test_refused_login_is_logged_with_its_reply_code(self, client, smtp_settings, caplog):
+        smtp_settings.password = SecretStr("wrong")
+
+        assert get_error(post_code_request(client)) == (503, "mail_unavailable")
+        assert "SMTP delivery failed: SMTPAuthenticationError 535" in caplog.messages
+
+    def test_untrusted_certificate_is_refused_and_logged(self, client, monkeypatch, caplog):
+        monkeypatch.delenv("SSL_CERT_FILE")
+
+        assert get_error(post_code_request(client)) == (503, "mail_unavailable")
+        assert any("CERTIFICATE_VERIFY_FAILED" in message for message in caplog.messages)

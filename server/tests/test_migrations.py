@@ -2,7 +2,7 @@ import sqlalchemy as sa
 from alembic import command
 
 from homestretch.database import create_alembic_config, create_database_engine, migrate_database
-from tests.conftest import create_temporary_database
+from tests.support import create_temporary_database
 
 
 def test_migrations_from_an_empty_database_match_the_models(engine):

@@ -9,8 +9,9 @@ from sqlalchemy import event, text
 from sqlalchemy.exc import OperationalError
 
 from homestretch.app import create_app
+from tests.admin.support import Browser
 from tests.factories import build_body_record, build_workout
-from tests.support import get_error, run_concurrently
+from tests.support import get_error, post_code_request, run_concurrently
 
 
 @pytest.fixture
@@ -54,6 +55,12 @@ def test_upload_without_postgresql_is_retryable(member_without_postgresql):
     assert get_error(response) == (503, "service_unavailable")
 
 
+def test_admin_without_postgresql_shows_an_error_page(member_without_postgresql):
+    page = post_admin_code_request(member_without_postgresql.client, "editor@example.com")
+
+    assert (page.status_code, len(page.get_texts("h1"))) == (503, 1)
+
+
 def test_upload_does_not_need_redis(member_without_redis, member):
     workout = build_workout()
 
@@ -70,7 +77,7 @@ def test_account_deletion_does_not_need_redis(member_without_redis):
 
 
 def test_sign_in_is_refused_when_it_cannot_be_rate_limited(member_without_redis):
-    response = member_without_redis.post("/auth/email/request", json={"email": "a@example.com"})
+    response = post_code_request(member_without_redis)
 
     assert get_error(response) == (503, "service_unavailable")
 
@@ -100,8 +107,14 @@ def test_more_requests_than_threads_and_connections_all_finish(connect):
     assert {response.status_code for response in run_concurrently(*uploads)} == {200}
 
 
-def test_stalled_smtp_server_does_not_block_uploads(connect, mailer):
+def post_admin_code_request(client, email):
+    return Browser(client).request_code(email)
+
+
+@pytest.mark.parametrize("send_code_request", [post_code_request, post_admin_code_request])
+def test_stalled_smtp_server_does_not_block_uploads(connect, mailer, send_code_request):
     member = connect(database_pool_size=2)
+    member.client.get("/admin/sign-in")  # Sets the CSRF cookie, which the threads share.
     is_sending, is_uploaded = Event(), Event()
     wait_results = []
 
@@ -116,8 +129,7 @@ def test_stalled_smtp_server_does_not_block_uploads(connect, mailer):
 
     mailer.send = send_after_upload
     code_requests = [
-        partial(member.post, "/auth/email/request", json={"email": f"{index}@example.com"})
-        for index in range(4)
+        partial(send_code_request, member.client, f"{index}@example.com") for index in range(4)
     ]
 
     run_concurrently(upload, *code_requests)

@@ -13,10 +13,20 @@ def test_saved_profile_replaces_the_previous_one(member):
     assert member.get("/me").json()["profile"] == profile
 
 
-def test_display_name_is_trimmed(member):
-    response = member.put("/me", json=build_profile(displayName=" Alex \n"))
+@pytest.mark.parametrize(
+    ("typed_name", "expected_name"),
+    [
+        (" Alex \n", "Alex"),
+        ("Alex\r\n\r\nB", "Alex B"),
+        ("\ufeff\u202eAlex\x1b", "Alex"),
+        ("Alex 🚴\u200d♀\ufe0f", "Alex 🚴\u200d♀\ufe0f"),
+    ],
+    ids=ascii,
+)
+def test_display_name_is_one_visible_line(member, typed_name, expected_name):
+    response = member.put("/me", json=build_profile(displayName=typed_name))
 
-    assert response.json()["profile"]["displayName"] == "Alex"
+    assert response.json()["profile"]["displayName"] == expected_name
 
 
 @pytest.mark.parametrize(
@@ -25,6 +35,8 @@ def test_display_name_is_trimmed(member):
         ("displayName", " A "),
         ("displayName", "A" * 31),
         ("displayName", "Al\x00ex"),
+        ("displayName", "\u200b\u200b"),
+        ("displayName", 12),
         ("heightCm", 99.9),
         ("heightCm", 250.1),
         ("birthYear", 1899),

@@ -1,10 +1,14 @@
+from functools import partial
+
 from sqlmodel import select
 
+from homestretch.auth.service import decode_auth_session_id, sign_out
 from homestretch.push.models import PushTokenRow
+from tests.support import get_error, run_until_blocked
 
 
 def save_push_token(member, token):
-    member.put("/me/push-token", json={"token": token, "platform": "ios"}).raise_for_status()
+    return member.put("/me/push-token", json={"token": token, "platform": "ios"})
 
 
 def list_push_tokens(db_session):
@@ -32,3 +36,29 @@ def test_sign_out_drops_only_the_token_of_that_phone(member, create_member, db_s
     member.post("/auth/sign-out")
 
     assert list_push_tokens(db_session) == {(member.id, "tablet")}
+
+
+def test_token_that_races_the_sign_out_is_refused(member, db_session, settings):
+    sign_out(db_session, decode_auth_session_id(settings, member.token))
+
+    with run_until_blocked(db_session, partial(save_push_token, member, "phone")) as request:
+        pass
+
+    assert get_error(request.result()) == (401, "unauthorized")
+
+
+def test_token_that_two_accounts_save_at_once_goes_to_the_later_one(
+    member, other_member, db_session, settings
+):
+    auth_session_id = decode_auth_session_id(settings, member.token)
+    db_session.add(
+        PushTokenRow(
+            token="phone", platform="ios", user_id=member.id, auth_session_id=auth_session_id
+        )
+    )
+    db_session.flush()
+
+    with run_until_blocked(db_session, partial(save_push_token, other_member, "phone")):
+        pass
+
+    assert list_push_tokens(db_session) == {(other_member.id, "phone")}

@@ -1,13 +1,10 @@
 """The editors' web admin: its own application, because it answers with pages and not JSON."""
 
-import logging
 from pathlib import Path
 
 from fastapi import Depends, FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.staticfiles import StaticFiles
-from redis import RedisError
-from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
 from homestretch.admin import sign_in
@@ -18,9 +15,8 @@ from homestretch.admin.screens.classes import ClassScreen
 from homestretch.admin.screens.manuals import ManualScreen
 from homestretch.admin.screens.plans import PlanScreen
 from homestretch.admin.uploads import create_upload_app
+from homestretch.error_handlers import OUTAGE_ERROR_CLASSES, log_outage
 from homestretch.resources import Resources
-
-logger = logging.getLogger(__name__)
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
@@ -42,12 +38,12 @@ def install_error_pages(app: FastAPI) -> None:
     async def handle_invalid_url(request: Request, error: Exception) -> Response:
         return render_error_page(request, 404)
 
-    @app.exception_handler(database_errors.OperationalError)
-    @app.exception_handler(database_errors.TimeoutError)
-    @app.exception_handler(RedisError)
     async def handle_outage(request: Request, error: Exception) -> Response:
-        logger.warning("PostgreSQL or Redis is unavailable: %s", error)
+        log_outage(error)
         return render_error_page(request, 503)
+
+    for error_class in OUTAGE_ERROR_CLASSES:
+        app.add_exception_handler(error_class, handle_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> Response:

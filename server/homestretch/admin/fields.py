@@ -11,22 +11,13 @@ from wtforms.validators import DataRequired, Length
 from wtforms.widgets import DateInput, TextArea
 
 from homestretch.content.durations import format_duration, parse_duration
+from homestretch.text import clean_line, clean_paragraphs
 
-CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f]")
 MIN_SEASON_YEAR = 2000
 MAX_SEASON_YEAR = 2100
 
 KeyT = TypeVar("KeyT")
 FieldError = tuple[Field, str]
-
-
-def clean_line(text: str | None) -> str:
-    return " ".join(CONTROL_CHARACTERS.sub("", text or "").split())
-
-
-def clean_paragraphs(text: str | None) -> str:
-    lines = CONTROL_CHARACTERS.sub("", text or "").strip().splitlines()
-    return "\n".join(line.rstrip() for line in lines)
 
 
 def create_text_field(
@@ -38,7 +29,7 @@ def create_text_field(
         [DataRequired(required_message), length] if required_message else [length],
         filters=[clean_paragraphs if is_multiline else clean_line],
         widget=TextArea() if is_multiline else None,
-        # With `maxlength`, a browser cuts pasted text off without a word.
+        # With `maxlength`, a browser silently truncates pasted text.
         render_kw={"maxlength": False},
     )
 

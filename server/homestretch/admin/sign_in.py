@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 from wtforms import Form, StringField
 from wtforms.widgets import EmailInput
 
@@ -9,7 +9,7 @@ from homestretch.admin.fields import ParsedField, add_error
 from homestretch.admin.rendering import redirect_to, render_page
 from homestretch.auth import codes, service
 from homestretch.auth.schemas import normalize_email
-from homestretch.dependencies import AppResources, ClientIp, DbSession, Now
+from homestretch.dependencies import AppResources, ClientIp, DbSession, Now, limit_outbound_calls
 from homestretch.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorCode
 from homestretch.users.service import find_user_by_email
 
@@ -55,7 +55,7 @@ async def show_sign_in(request: Request) -> Response:
     return render_email_step(request, SignInForm())
 
 
-@router.post("/sign-in")
+@router.post("/sign-in", dependencies=[Depends(limit_outbound_calls)])
 def send_code(
     request: Request,
     form_data: VerifiedForm,

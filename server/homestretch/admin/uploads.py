@@ -14,12 +14,12 @@ from homestretch.resources import Resources
 router = APIRouter(dependencies=[Depends(require_editor), Depends(verify_csrf_header)])
 
 
-def free_disk_space(resources: AppResources, now: Now) -> None:
+def delete_stale_uploads(resources: AppResources, now: Now) -> None:
     with open_db_session(resources.engine) as db_session:
         delete_unused_videos(db_session, resources.settings, now)
 
 
-@router.post("/videos", status_code=201, dependencies=[Depends(free_disk_space)])
+@router.post("/videos", status_code=201, dependencies=[Depends(delete_stale_uploads)])
 async def upload_video(request: Request, resources: AppResources) -> dict[str, str]:
     """The body is the file. It belongs to no class until a class form is saved with its name."""
     try:

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from typing import Any
 
 import jwt
-from pydantic_settings import BaseSettings
 
 from homestretch.auth.identity import PlatformIdentity
 from homestretch.auth.schemas import IdentityProvider, normalize_email
 from homestretch.errors import ApiError, ErrorCode
+from homestretch.settings import EnvironmentSettings
 
 KEY_SET_TIMEOUT_SEC = 5
 CLOCK_SKEW_SEC = 60
@@ -22,7 +22,7 @@ class ProviderConfig:
     client_ids: list[str]
 
 
-class IdentitySettings(BaseSettings):
+class IdentitySettings(EnvironmentSettings):
     """Each value is a comma-separated list. An empty one disables that provider."""
 
     apple_client_ids: str = ""

@@ -5,22 +5,23 @@ from typing import Annotated
 from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
-from homestretch.schemas import ApiModel
+from homestretch.schemas import ApiModel, NoNul
+from homestretch.text import clean_line
 from homestretch.users.schemas import User
 
 
 def normalize_email(email: str) -> str:
     """Return `email` trimmed and in lower case, or raise `ValueError`."""
     # `test_environment` skips DNS lookups and admits the reserved .test domain.
-    return validate_email(email.strip(), test_environment=True).normalized.lower()
+    return validate_email(clean_line(email), test_environment=True).normalized.lower()
 
 
 def normalize_code(code: str) -> str:
     """Return `code` without whitespace and with full-width digits converted to ASCII."""
-    return "".join(unicodedata.normalize("NFKC", code).split())
+    return clean_line(unicodedata.normalize("NFKC", code)).replace(" ", "")
 
 
-Email = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+Email = Annotated[str, Field(max_length=320), NoNul, AfterValidator(normalize_email)]
 
 
 class IdentityProvider(StrEnum):

@@ -71,6 +71,13 @@ def authenticate_token(
     return auth_session, user
 
 
+def lock_auth_session(db_session: Session, auth_session_id: UUID) -> None:
+    """Delay a concurrent sign-out until the transaction ends, or raise `UnauthorizedError`."""
+    query = select(AuthSessionRow.id).where(AuthSessionRow.id == auth_session_id)
+    if db_session.exec(query.with_for_update()).first() is None:
+        raise UnauthorizedError("bearer token was revoked")
+
+
 def sign_out(db_session: Session, auth_session_id: UUID) -> None:
     db_session.exec(delete(AuthSessionRow).where(col(AuthSessionRow.id) == auth_session_id))
 

@@ -5,7 +5,7 @@ DURATION_PATTERN = re.compile(r"(\d{1,5})|(\d{1,3}):([0-5]\d)|(\d):([0-5]\d):([0
 
 def parse_duration(text: str) -> int:
     """Return the seconds in "90", "1:30", "01:30" or "0:01:30", or raise `ValueError`."""
-    match = DURATION_PATTERN.fullmatch("".join(text.split()))
+    match = DURATION_PATTERN.fullmatch(":".join(part.strip() for part in text.split(":")))
     if match is None:
         raise ValueError(f"duration {text[:20]!r} is not seconds, m:ss or h:mm:ss")
     duration_sec = 0

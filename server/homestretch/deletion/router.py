@@ -18,5 +18,5 @@ def delete_user(
     background_tasks: BackgroundTasks,
 ) -> None:
     """Revokes all tokens at once. A job then purges every row and file."""
-    service.request_deletion(db_session, user.id, now)
+    service.request_deletion(db_session, user, now)
     background_tasks.add_task(try_enqueue_job, resources.settings, JobName.PURGE_USER, user.id)

@@ -18,13 +18,14 @@ from homestretch.users.service import lock_user
 IS_DELETED = col(UserRow.deletion_requested_at).is_not(None)
 
 
-def request_deletion(db_session: Session, user_id: UUID, now: datetime) -> None:
-    """Revoke every way to sign in as `user_id`. Its email address can then start a new account."""
-    user = lock_user(db_session, user_id)
+def request_deletion(db_session: Session, user: UserRow, now: datetime) -> None:
+    """Revoke every way to sign in as `user`. Its email address can then start a new account."""
+    # Email sign-in locks the code and then the user, so the opposite order could deadlock.
     db_session.exec(delete(SignInCodeRow).where(col(SignInCodeRow.email) == user.email))
-    db_session.exec(delete(AuthSessionRow).where(col(AuthSessionRow.user_id) == user_id))
-    db_session.exec(delete(PlatformIdentityRow).where(col(PlatformIdentityRow.user_id) == user_id))
-    delete_user_entries(db_session, user_id)
+    lock_user(db_session, user.id)
+    db_session.exec(delete(AuthSessionRow).where(col(AuthSessionRow.user_id) == user.id))
+    db_session.exec(delete(PlatformIdentityRow).where(col(PlatformIdentityRow.user_id) == user.id))
+    delete_user_entries(db_session, user.id)
     user.email = None
     user.is_editor = False
     user.deletion_requested_at = now

@@ -3,11 +3,12 @@ from sqlmodel import Session, select
 from homestretch.errors import NotFoundError
 from homestretch.manuals.models import ManualRow
 from homestretch.manuals.schemas import Manual
+from homestretch.text import clean_line
 
 
 def normalize_model(model: str) -> str:
     """Ignore letter case, extra whitespace and the NUL padding of Bluetooth strings."""
-    return " ".join(model.replace("\x00", " ").split()).casefold()
+    return clean_line(model).casefold()
 
 
 def find_manual(db_session: Session, model: str) -> ManualRow | None:

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from homestretch.schemas import MAX_YEAR, MIN_YEAR, ApiModel, NoNul, Trimmed, UtcDatetime
+from homestretch.schemas import MAX_YEAR, MIN_YEAR, ApiModel, CleanLine, UtcDatetime
 
 
 class Sex(StrEnum):
@@ -37,7 +37,7 @@ class Goal(StrEnum):
 
 
 class Profile(ApiModel):
-    display_name: Annotated[str, Trimmed, Field(min_length=2, max_length=30), NoNul]
+    display_name: Annotated[str, Field(min_length=2, max_length=30), CleanLine]
     sex: Sex
     birth_year: int = Field(ge=MIN_YEAR, le=MAX_YEAR)
     height_cm: float = Field(ge=100, le=250)

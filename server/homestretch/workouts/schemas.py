@@ -76,7 +76,7 @@ class WorkoutSession(ApiModel):
     time_zone: str = Field(min_length=1, max_length=64, pattern=r"^[A-Za-z0-9_+:/-]+$")
     utc_offset_min: int = Field(ge=-18 * 60, le=18 * 60)
     duration_sec: int = Field(ge=1, le=MAX_DURATION_SEC)
-    pause_intervals: list[PauseInterval] = Field(max_length=MAX_DURATION_SEC)
+    pause_intervals: list[PauseInterval] = Field(max_length=MAX_DURATION_SEC, fail_fast=True)
     distance_m: float = Field(ge=0, le=2_000_000)
     kcal: Annotated[float, Field(ge=0, le=50_000)] | None
     kcal_source: KcalSource | None

@@ -20,14 +20,14 @@ def get_code(mailer):
     return extract_code(mailer.find_latest_mail())
 
 
-def test_an_editor_signs_in_with_untidy_input(browser, editor_user, mailer):
+def test_an_editor_signs_in_with_extra_spaces_and_capitals(browser, editor_user, mailer):
     page = browser.request_code(" Editor@Example.com ")
     code = get_code(mailer)
 
     assert page.submit({"code": f"{code[:3]} {code[3:]}"}).path == "/admin/classes"
 
 
-def test_the_token_cookie_is_out_of_reach_of_scripts_and_other_paths(browser, editor_user, mailer):
+def test_the_token_cookie_is_http_only_and_limited_to_the_admin_path(browser, editor_user, mailer):
     page = browser.request_code(editor_user.email).submit({"code": get_code(mailer)})
 
     attributes = page.response.history[0].headers["set-cookie"].split("; ")

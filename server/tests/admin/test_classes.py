@@ -43,7 +43,7 @@ def test_accepted_time_formats(form, member, text):
     assert item["segments"][1]["startSec"] == 90
 
 
-@pytest.mark.parametrize("text", ["1:75", "1.30", "-5", "1:3", "soon", "9" * 5000])
+@pytest.mark.parametrize("text", ["1:75", "1.30", "-5", "1:3", "1 30", "soon", "9" * 5000])
 def test_an_invalid_time_is_reported_and_kept(form, text):
     page = form.publish(build_class() | build_segments("0", text))
 
@@ -100,8 +100,8 @@ def test_an_error_appears_beside_its_field(form, member, changes, field_name, ex
     assert member.get("/classes").json() == []
 
 
-def test_text_is_tidied(form, member):
-    changes = {"title": " Hill \t Repeats\x00", "description": "Up. \r\nDown.\r\n"}
+def test_whitespace_and_invisible_characters_are_removed(form, member):
+    changes = {"title": "\ufeff Hill \t Repeats\x00", "description": "Up. \r\nDown.\r\n"}
 
     assert publish_class(form, member, changes)["description"] == "Up.\nDown."
 

@@ -1,10 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
 from homestretch.content.catalogue import derive_record_id
 from tests.admin.support import build_rows, find_published
+from tests.support import run_concurrently
 
 SKI_SPRINTS_ID = str(derive_record_id("classes", "ski-sprints"))
 FIRST_DAY = "weeks-0-days-0"
@@ -47,6 +48,9 @@ def test_the_grid_becomes_days_without_the_rest_days(form, member):
         ("2.5", "distance", 2500),
         ("1:30", "time", 90),
         ("250", "kcal", 250),
+        ("1,200", "kcal", 1200),
+        ("20 Min", "time", 1200),
+        ("5km", "distance", 5000),
     ],
 )
 def test_a_free_target_is_stored_in_base_units_and_reopens(
@@ -135,12 +139,10 @@ def test_publishing_a_plan_and_unpublishing_its_class_never_both_succeed(editor,
     for _ in range(5):
         editor.open(plan_path).save_draft()
         editor.open_record("classes", "ski-sprints").publish()
-        presses = [
-            (editor.open("/plans?query=snow"), "Publish Snow Ready"),
-            (editor.open("/classes?query=ski+sprints"), "Unpublish Ski Sprints"),
-        ]
 
-        with ThreadPoolExecutor(2) as executor:
-            futures = [executor.submit(page.press_list_button, label) for page, label in presses]
+        pages = run_concurrently(
+            partial(editor.open("/plans?query=snow").press_list_button, "Publish Snow Ready"),
+            partial(editor.open("/classes?query=ski").press_list_button, "Unpublish Ski Sprints"),
+        )
 
-        assert sorted(future.result().status_code for future in futures) == [200, 409]
+        assert sorted(page.status_code for page in pages) == [200, 409]

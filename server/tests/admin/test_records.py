@@ -1,10 +1,11 @@
 """Behaviour that the three screens share."""
 
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
 from tests.admin.support import build_class, find_published
+from tests.support import run_concurrently
 
 MARKUP = '"></textarea><img src=x>{{ 7 * 7 }}'
 RECORDS = [("classes", "ski-sprints"), ("plans", "strong-start"), ("manuals", "hs-row-1")]
@@ -37,6 +38,8 @@ def test_every_starter_record_passes_its_form_unchanged(editor, member):
     [
         ("/classes?query=+SPRINTS++eight", ["Ski Sprints"]),
         ("/classes?query=elliptical", ["Easy Strides", "Stride Pyramid", "Summit Hike"]),
+        ("/classes?query=ski+trainer+beginner", ["First Tracks"]),
+        ("/plans?query=lose+fat", ["Lean and Lively"]),
         ("/classes?query=%25", []),
         ("/plans?query=10k%00", ["Row to 10K"]),
         ("/manuals?query=hs+scale", ["HS Scale 1 smart scale"]),
@@ -88,10 +91,9 @@ def test_one_of_several_simultaneous_saves_wins(editor, is_new):
     page = editor.open("/classes/new") if is_new else editor.open_record("classes", "ski-sprints")
     changes = build_class(duration_sec="20:00")
 
-    with ThreadPoolExecutor(4) as executor:
-        status_codes = list(executor.map(lambda _: page.publish(changes).status_code, range(4)))
+    pages = run_concurrently(*[partial(page.publish, changes)] * 4)
 
-    assert sorted(status_codes) == [200, 409, 409, 409]
+    assert sorted(page.status_code for page in pages) == [200, 409, 409, 409]
 
 
 @pytest.mark.parametrize(("screen_name", "slug"), RECORDS)

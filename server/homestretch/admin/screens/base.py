@@ -12,9 +12,10 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, col, func, select
 from wtforms import Form
 
-from homestretch.admin.fields import FieldError, add_error, clean_line
+from homestretch.admin.fields import FieldError, add_error
 from homestretch.content.models import ContentRow
 from homestretch.settings import Settings
+from homestretch.text import clean_line
 
 RowT = TypeVar("RowT", bound=ContentRow)
 FormT = TypeVar("FormT", bound=Form)
@@ -49,7 +50,7 @@ class ContentScreen(ABC, Generic[RowT, FormT]):
 
     name: ClassVar[str]
     noun: ClassVar[str]
-    search_columns: ClassVar[tuple[str, ...]]
+    search_columns: ClassVar[tuple[object, ...]]
     row_class: type[RowT]
     form_class: type[FormT]
 
@@ -76,7 +77,7 @@ class ContentScreen(ABC, Generic[RowT, FormT]):
 
     def search_rows(self, query: str, published: bool | None) -> Sequence[RowT]:
         table = self.row_class
-        text = func.concat_ws(" ", *(getattr(table, name) for name in self.search_columns))
+        text = func.concat_ws(" ", *self.search_columns)
         statement = select(table).order_by(col(table.published), func.lower(table.title))
         for word in clean_line(query).split()[:MAX_SEARCH_WORD_COUNT]:
             statement = statement.where(text.icontains(word, autoescape=True))

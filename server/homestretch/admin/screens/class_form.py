@@ -139,9 +139,9 @@ class ClassForm(Form):
         for form in dated_forms:
             if form.last_week_start.data < form.first_week_start.data:
                 yield form.last_week_start, "End in the first week or later."
-        for upper, lower in combinations(dated_forms, 2):
+        for earlier, later in combinations(dated_forms, 2):
             if (
-                upper.first_week_start.data <= lower.last_week_start.data
-                and lower.first_week_start.data <= upper.last_week_start.data
+                earlier.first_week_start.data <= later.last_week_start.data
+                and later.first_week_start.data <= earlier.last_week_start.data
             ):
-                yield lower.first_week_start, f"These weeks overlap “{upper.title.data}”."
+                yield later.first_week_start, f"These weeks overlap “{earlier.title.data}”."

@@ -1,10 +1,10 @@
 from collections.abc import Iterator, Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import case, col, select
 
 from homestretch.admin.fields import FieldError
-from homestretch.admin.labels import join_titles
+from homestretch.admin.labels import EQUIPMENT, LEVELS, join_titles
 from homestretch.admin.screens.base import ContentScreen, RefusedChangeError
 from homestretch.admin.screens.class_form import ClassForm
 from homestretch.admin.screens.class_profile import ProfileBar, compute_profile
@@ -17,7 +17,12 @@ from homestretch.plans.service import find_published_plans_with_class
 class ClassScreen(ContentScreen[ClassRow, ClassForm]):
     name = "classes"
     noun = "class"
-    search_columns = ("title", "description", "equipment")
+    search_columns = (
+        ClassRow.title,
+        ClassRow.description,
+        case(EQUIPMENT, value=col(ClassRow.equipment)),
+        case(LEVELS, value=col(ClassRow.level)),
+    )
     row_class = ClassRow
     form_class = ClassForm
 

@@ -52,7 +52,7 @@ class ManualForm(Form):
 class ManualScreen(ContentScreen[ManualRow, ManualForm]):
     name = "manuals"
     noun = "manual"
-    search_columns = ("title", "model")
+    search_columns = (ManualRow.title, ManualRow.model)
     row_class = ManualRow
     form_class = ManualForm
 

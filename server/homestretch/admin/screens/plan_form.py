@@ -7,7 +7,6 @@ from wtforms import FieldList, Form, FormField, SelectField, StringField
 from homestretch.admin import labels
 from homestretch.admin.fields import (
     FieldError,
-    clean_line,
     create_choices,
     create_text_field,
     parse_time,
@@ -20,6 +19,7 @@ from homestretch.plans.schemas import (
     FreeTargetKind,
     PlanDay,
 )
+from homestretch.text import clean_line
 from homestretch.users.schemas import Goal
 from homestretch.workouts.schemas import Equipment
 
@@ -41,13 +41,18 @@ UNIT_BY_KIND = {
 
 def parse_amount(text: str, kind: FreeTargetKind) -> int:
     scale, minimum, maximum = UNIT_BY_KIND[kind]
+    unit_label = labels.FREE_TARGET_UNITS[kind]
+    number_text = text.lower().removesuffix(unit_label).strip()
     value = 0
-    if kind is FreeTargetKind.TIME and ":" in text:
-        value = parse_time(text)
-    elif re.fullmatch(r"\d{1,6}|\d{0,6}[.,]\d{1,3}", text):
-        value = round(float(text.replace(",", ".")) * scale)
+    if kind is FreeTargetKind.TIME and ":" in number_text:
+        value = parse_time(number_text)
+    elif kind is FreeTargetKind.KCAL and re.fullmatch(r"\d{1,3}[., ]\d{3}", number_text):
+        # A thousands separator: nobody gives kcal to three decimal places.
+        value = int(re.sub(r"\D", "", number_text))
+    elif re.fullmatch(r"\d{1,6}|\d{0,6}[.,]\d{1,3}", number_text):
+        value = round(float(number_text.replace(",", ".")) * scale)
     if not minimum <= value / scale <= maximum:
-        raise ValueError(f"Enter {minimum} to {maximum} {labels.FREE_TARGET_UNITS[kind]}.")
+        raise ValueError(f"Enter {minimum} to {maximum} {unit_label}.")
     return value
 
 

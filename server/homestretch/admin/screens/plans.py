@@ -4,10 +4,10 @@ from functools import cached_property
 from itertools import chain
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import case, col, select
 
 from homestretch.admin.fields import FieldError
-from homestretch.admin.labels import join_titles
+from homestretch.admin.labels import GOALS, join_titles
 from homestretch.admin.screens.base import ContentScreen, RefusedChangeError
 from homestretch.admin.screens.plan_form import DayForm, PlanForm, describe_day
 from homestretch.classes.models import ClassRow
@@ -39,7 +39,7 @@ class PlanMix:
 class PlanScreen(ContentScreen[PlanRow, PlanForm]):
     name = "plans"
     noun = "plan"
-    search_columns = ("title", "description")
+    search_columns = (PlanRow.title, PlanRow.description, case(GOALS, value=col(PlanRow.goal)))
     row_class = PlanRow
     form_class = PlanForm
 
