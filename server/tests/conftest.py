@@ -3,6 +3,7 @@
 Requests really commit, so that tests can exercise locks and concurrent transactions.
 """
 
+import gc
 import socket
 from uuid import uuid4
 
@@ -18,19 +19,27 @@ from dev.diagnostics import find_service_problem
 from dev.fakes import FakeIdentityVerifier, FakeMailer
 from homestretch.app import create_app
 from homestretch.auth.service import sign_in
+from homestretch.classes.models import ClassRow
 from homestretch.content.catalogue import load_catalogue
 from homestretch.database import create_database_engine, migrate_database, open_db_session
+from homestretch.manuals.models import ManualRow
+from homestretch.plans.models import PlanRow
 from homestretch.settings import Settings
 from homestretch.tables import metadata
 from homestretch.users.service import get_or_create_user
 from tests.factories import build_profile
 from tests.smtp_server import run_smtp_server
-from tests.support import FakeClock, Member, create_temporary_database
+from tests.support import INITIAL_TIME, FakeClock, Member, create_temporary_database
 
 
 def pytest_sessionstart():
     if problem := find_service_problem(DATABASE_URL, REDIS_URL):
         raise pytest.UsageError(problem)
+
+
+def pytest_collection_finish():
+    # Otherwise each full garbage collection traverses every imported module again.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -41,7 +50,7 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def engine(database_url):
-    engine = create_database_engine(database_url)
+    engine = create_database_engine(database_url, pool_size=10)
     migrate_database(engine)
     yield engine
     engine.dispose()
@@ -85,8 +94,11 @@ def identity_verifier():
 
 
 @pytest.fixture
-def app(settings, clock, mailer, identity_verifier):
-    return create_app(settings, clock, mailer, identity_verifier)
+def app(settings, clock, mailer, identity_verifier, engine):
+    app = create_app(settings, clock, mailer, identity_verifier)
+    # A new engine would compile every SQL statement again in each test.
+    app.state.resources.engine = engine
+    return app
 
 
 @pytest.fixture
@@ -124,9 +136,21 @@ def other_member(create_member):
     return create_member(displayName="Robin")
 
 
+@pytest.fixture(scope="session")
+def catalogue_rows(engine):
+    """The starter catalogue's rows by table. The transaction that loads them is rolled back."""
+    with open_db_session(engine) as db_session:
+        load_catalogue(db_session, INITIAL_TIME)
+        return {
+            table: [row._asdict() for row in db_session.exec(table.select())]
+            for table in (ClassRow.__table__, ManualRow.__table__, PlanRow.__table__)
+        }
+
+
 @pytest.fixture
-def catalogue(db_session, clock):
-    load_catalogue(db_session, clock.now())
+def catalogue(db_session, catalogue_rows):
+    for table, rows in catalogue_rows.items():
+        db_session.exec(table.insert(), params=rows)
     db_session.commit()
 
 

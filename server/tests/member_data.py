@@ -19,7 +19,11 @@ class MemberData:
 
 def populate_member(member, engine, settings, clock):
     """Give `member` at least one row in every member table, and an export file."""
-    device, workout, body_record = build_device(), build_workout(), build_body_record()
+    device, workout, body_record = (
+        build_device(),
+        build_workout(duration_sec=60),
+        build_body_record(),
+    )
     enrollment = build_enrollment()
     identity = {"provider": "apple", "identityToken": member.email, "nonce": "nonce"}
     for method, path, body in [

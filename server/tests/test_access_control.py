@@ -63,7 +63,8 @@ def send_request_for_records(member, method, path, data):
 
 
 @pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)
-def test_operation_requires_a_valid_token(client, member, method, path):
+def test_operation_requires_a_valid_token(client, create_member, method, path):
+    member = create_member(has_profile=False)
     url = re.sub(r"\{\w+\}", str(uuid4()), path)
     member.post("/auth/sign-out")
 

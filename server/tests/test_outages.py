@@ -82,17 +82,19 @@ def test_sign_in_is_refused_when_it_cannot_be_rate_limited(member_without_redis)
     assert get_error(response) == (503, "service_unavailable")
 
 
-def test_failed_commit_is_not_reported_as_success(app, member):
+def test_failed_commit_is_not_reported_as_success(connect):
     def fail_commit(_):
         raise OperationalError("COMMIT", None, Exception("connection lost"))
 
-    event.listen(app.state.resources.engine, "commit", fail_commit, once=True)
+    member = connect()
+    event.listen(member.client.app.state.resources.engine, "commit", fail_commit, once=True)
 
     assert get_error(member.post("/sessions", json=build_workout())) == (503, "service_unavailable")
 
 
-def test_upload_succeeds_after_pooled_connections_were_closed(app, member, engine):
-    with app.state.resources.engine.connect() as pooled_connection:
+def test_upload_succeeds_after_pooled_connections_were_closed(connect, engine):
+    member = connect()
+    with member.client.app.state.resources.engine.connect() as pooled_connection:
         process_id = pooled_connection.scalar(text("SELECT pg_backend_pid()"))
     with engine.connect() as connection:
         connection.execute(text("SELECT pg_terminate_backend(:pid, 5000)"), {"pid": process_id})

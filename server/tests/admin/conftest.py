@@ -1,7 +1,8 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.fakes import extract_code
+from homestretch.admin.authentication import TOKEN_COOKIE_NAME
+from homestretch.auth.service import sign_in
 from homestretch.users.service import get_or_create_user
 from tests.admin.support import Browser
 
@@ -22,7 +23,8 @@ def browser(app):
 
 
 @pytest.fixture
-def editor(browser, editor_user, mailer):
-    page = browser.request_code(editor_user.email)
-    page.submit({"code": extract_code(mailer.find_latest_mail())})
+def editor(browser, editor_user, db_session, settings, clock):
+    token = sign_in(db_session, settings, editor_user, clock.now()).token
+    db_session.commit()
+    browser.client.cookies.set(TOKEN_COOKIE_NAME, token)
     return browser

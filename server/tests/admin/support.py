@@ -1,5 +1,7 @@
 """Reads and submits admin pages as a browser without JavaScript would."""
 
+from functools import cached_property
+
 from bs4 import BeautifulSoup
 
 from homestretch.content.catalogue import derive_record_id
@@ -9,7 +11,7 @@ def read_control_value(control):
     if control.name == "textarea":
         return control.text.removeprefix("\r").removeprefix("\n")
     if control.name == "select":
-        return (control.select_one("[selected]") or control.option)["value"]
+        return (control.find(selected=True) or control.option)["value"]
     return control.get("value", "")
 
 
@@ -19,9 +21,13 @@ class Page:
         self.response = response
         self.status_code = response.status_code
         self.path = response.url.path
-        self.html = BeautifulSoup(response.text, "html.parser")
-        for template in self.html.select("template, [hidden][data-connection-warning]"):
-            template.decompose()
+
+    @cached_property
+    def html(self):
+        html = BeautifulSoup(self.response.text, "html.parser")
+        for element in [*html("template"), *html(attrs={"data-connection-warning": True})]:
+            element.decompose()
+        return html
 
     def get_texts(self, selector):
         return [" ".join(element.text.split()) for element in self.html.select(selector)]
@@ -40,7 +46,8 @@ class Page:
 
     def read_values(self, selector="main form"):
         values = {}
-        for control in self.html.select_one(selector).select(":is(input, select, textarea)[name]"):
+        form = self.html.select_one(selector)
+        for control in form.find_all(["input", "select", "textarea"], {"name": True}):
             if control.get("type") not in ("checkbox", "radio"):
                 values[control["name"]] = read_control_value(control)
             elif control.has_attr("checked"):
