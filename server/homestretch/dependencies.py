@@ -1,8 +1,10 @@
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
 
+from anyio import CancelScope
 from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from sqlmodel import Session
 
@@ -27,29 +29,27 @@ async def get_client_ip(connection: HTTPConnection) -> str:
     return connection.client.host if connection.client else "unknown"
 
 
-async def reserve_database_connection(resources: AppResources) -> AsyncIterator[None]:
-    """Queue on the event loop, not in the thread pool.
-
-    Otherwise requests that wait for a connection can occupy every thread, and deadlock with the
-    requests that hold a connection and need a thread for their next step.
-    """
-    async with resources.database_semaphore:
-        yield
-
-
 async def limit_outbound_calls(resources: AppResources) -> AsyncIterator[None]:
     """Keep a stalled SMTP server or identity provider from occupying every database connection."""
     async with resources.outbound_call_semaphore:
         yield
 
 
-def get_db_session(
-    resources: AppResources,
-    _: Annotated[None, Depends(reserve_database_connection, scope="function")],
-) -> Iterator[Session]:
-    with open_db_session(resources.engine) as db_session:
-        yield db_session
-        db_session.commit()
+async def get_db_session(resources: AppResources) -> AsyncIterator[Session]:
+    """Wait for a connection on the event loop, not in the thread pool.
+
+    Otherwise waiting requests can occupy every thread, and deadlock with the requests that hold a
+    connection and need a thread for their next step.
+    """
+    async with resources.database_semaphore:
+        db_session = open_db_session(resources.engine)
+        try:
+            yield db_session
+            await run_in_threadpool(db_session.commit)
+        except BaseException:
+            with CancelScope(shield=True):
+                await run_in_threadpool(db_session.close)
+            raise
 
 
 Now = Annotated[datetime, Depends(get_now)]

@@ -5,7 +5,7 @@ from fastapi import Depends, Request
 
 from homestretch.auth.service import authenticate_token
 from homestretch.database import open_db_session
-from homestretch.dependencies import AppResources, Now
+from homestretch.dependencies import AppResources
 from homestretch.errors import UnauthorizedError
 
 TOKEN_COOKIE_NAME = "admin_token"
@@ -15,7 +15,7 @@ class SignInRequiredError(Exception):
     pass
 
 
-def require_editor(request: Request, resources: AppResources, now: Now) -> UUID:
+def require_editor(request: Request, resources: AppResources) -> UUID:
     """Return the editor's auth session id, and store the editor on `request.state` for pages.
 
     Uses a transaction of its own, so that a video upload holds no database connection.
@@ -23,7 +23,7 @@ def require_editor(request: Request, resources: AppResources, now: Now) -> UUID:
     token = request.cookies.get(TOKEN_COOKIE_NAME, "")
     with open_db_session(resources.engine) as db_session:
         try:
-            auth_session, user = authenticate_token(db_session, resources.settings, token, now)
+            auth_session, user = authenticate_token(db_session, resources, token)
         except UnauthorizedError as error:
             raise SignInRequiredError(error.message) from error
         db_session.commit()

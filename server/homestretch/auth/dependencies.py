@@ -5,28 +5,22 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from homestretch.auth.models import AuthSessionRow
 from homestretch.auth.service import authenticate_token
-from homestretch.dependencies import AppResources, DbSession, Now
+from homestretch.dependencies import AppResources, DbSession
 from homestretch.users.models import UserRow
 
-
-def authenticate_request(
-    credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
-    db_session: DbSession,
-    resources: AppResources,
-    now: Now,
-) -> tuple[AuthSessionRow, UserRow]:
-    return authenticate_token(db_session, resources.settings, credentials.credentials, now)
+Bearer = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
-Authentication = Annotated[tuple[AuthSessionRow, UserRow], Depends(authenticate_request)]
+def get_current_auth_session(
+    bearer: Bearer, db_session: DbSession, resources: AppResources
+) -> AuthSessionRow:
+    auth_session, _ = authenticate_token(db_session, resources, bearer.credentials)
+    return auth_session
 
 
-async def get_current_auth_session(authentication: Authentication) -> AuthSessionRow:
-    return authentication[0]
-
-
-async def get_current_user(authentication: Authentication) -> UserRow:
-    return authentication[1]
+def get_current_user(bearer: Bearer, db_session: DbSession, resources: AppResources) -> UserRow:
+    _, user = authenticate_token(db_session, resources, bearer.credentials)
+    return user
 
 
 CurrentAuthSession = Annotated[AuthSessionRow, Depends(get_current_auth_session)]

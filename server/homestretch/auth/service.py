@@ -4,11 +4,13 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select, update
 
 from homestretch.auth.models import AuthSessionRow
 from homestretch.auth.schemas import AuthResult
 from homestretch.errors import UnauthorizedError
+from homestretch.resources import Resources
 from homestretch.settings import Settings
 from homestretch.users.models import UserRow
 from homestretch.users.service import describe_user, lock_user
@@ -17,6 +19,13 @@ AUTH_SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "homestretch-api"
+# Built once, because every request runs it.
+AUTH_SESSION_QUERY = (
+    select(AuthSessionRow, UserRow)
+    .join(UserRow)
+    .where(AuthSessionRow.id == bindparam("auth_session_id"))
+    .where(col(AuthSessionRow.expires_at) > bindparam("now"))
+)
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -48,15 +57,12 @@ def decode_auth_session_id(settings: Settings, token: str) -> UUID:
 
 
 def authenticate_token(
-    db_session: Session, settings: Settings, token: str, now: datetime
+    db_session: Session, resources: Resources, token: str
 ) -> tuple[AuthSessionRow, UserRow]:
     """Return the token's rows and extend its expiry, or raise `UnauthorizedError`."""
-    rows = db_session.exec(
-        select(AuthSessionRow, UserRow)
-        .join(UserRow)
-        .where(AuthSessionRow.id == decode_auth_session_id(settings, token))
-        .where(AuthSessionRow.expires_at > now)
-    ).one_or_none()
+    now = resources.clock.now()
+    parameters = {"auth_session_id": decode_auth_session_id(resources.settings, token), "now": now}
+    rows = db_session.exec(AUTH_SESSION_QUERY, params=parameters).one_or_none()
     if rows is None:
         raise UnauthorizedError("bearer token has expired or was revoked")
     auth_session, user = rows

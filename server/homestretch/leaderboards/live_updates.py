@@ -21,7 +21,7 @@ MIN_MESSAGE_INTERVAL_SEC = 2
 
 def verify_token(resources: Resources, token: str) -> None:
     with open_db_session(resources.engine) as db_session, db_session.begin():
-        authenticate_token(db_session, resources.settings, token, resources.clock.now())
+        authenticate_token(db_session, resources, token)
 
 
 async def receive_token(websocket: WebSocket) -> str:
