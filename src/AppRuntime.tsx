@@ -22,6 +22,8 @@ export function startRuntime(services: Services): AppRuntime {
   const appearance = new AppearancePreference(createRootStorage(services.storage));
   void appearance.load();
   void auth.load();
+  // iOS can launch the app in the background before the first unlock, when storage is unreadable.
+  services.appState.subscribeToForeground(() => void auth.load());
   return { services, auth, appearance };
 }
 

@@ -15,10 +15,10 @@ async function expireSignIn({ services }) {
 describe('launch', () => {
   async function launchWithFailingReads(keyPattern) {
     let restoreReads;
-    await renderApp({
+    const { services } = await renderApp({
       prepare: (_, { storage }) => (restoreReads = failReads(storage, keyPattern)),
     });
-    return restoreReads;
+    return { services, restoreReads };
   }
 
   test.each([/activeUser/, /\/profile$/, /recording/])(
@@ -31,10 +31,20 @@ describe('launch', () => {
   );
 
   test('trying again opens Home once the storage is readable', async () => {
-    const restoreReads = await launchWithFailingReads(/recording/);
+    const { restoreReads } = await launchWithFailingReads(/recording/);
 
     restoreReads();
     await pressControl('Try again');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  test('a launch that failed in the background is repeated in the foreground', async () => {
+    const { services, restoreReads } = await launchWithFailingReads(/activeUser/);
+
+    restoreReads();
+    services.appState.setForeground(true);
+    await advanceTime(0);
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
