@@ -1,9 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { DESKTOP, getRow, openAdmin, pressButton, requestCode, signInAsEditor } from '../admin';
-import { captureScreen } from './captureScreen';
-
-const SMALL_VIEWPORT = { width: 360, height: 640 };
+import { captureColorSchemes, SMALL_VIEWPORT } from './captureScreen';
 
 test.use({ ...DESKTOP, deviceScaleFactor: 1 });
 
@@ -12,7 +10,7 @@ async function capturePage(page: Page, name: string) {
   await page.waitForLoadState();
   const height = await page.evaluate(() => document.documentElement.scrollHeight);
   await page.setViewportSize({ ...DESKTOP.viewport, height });
-  await captureScreen(page, `admin-${name}`);
+  await captureColorSchemes(page, `admin-${name}`);
   await page.setViewportSize(SMALL_VIEWPORT);
   await page.screenshot({ path: `screenshots/admin-${name}-small.png`, fullPage: true });
   await page.setViewportSize(DESKTOP.viewport);
@@ -53,7 +51,7 @@ test.describe('Admin', () => {
     await openRecord(page, 'plans', 'Strong Start');
     await capturePage(page, 'plan');
     await openRecord(page, 'manuals', 'HS Bike 1');
-    await captureScreen(page, 'admin-manual', { small: true });
+    await captureColorSchemes(page, 'admin-manual');
   });
 
   test('errors', async ({ page }) => {

@@ -10,9 +10,9 @@ const BODY_URL = '/progress?section=body';
 test('Body, filled', async ({ page, phone }) => {
   await phone.launch({ member: await createMember({ email: TEST_LOGINS.demo }), url: BODY_URL });
   await expect(page.getByRole('img', { name: /^Weight chart/ })).toBeVisible();
-  await captureScreen(page, 'body', { small: true });
+  await captureScreen(page, 'body', { small: true, largeText: true });
   await phone.pressButton(/^Body fat/);
-  await captureScreen(page, 'body-metric');
+  await captureScreen(page, 'body-metric', { largeText: true });
   await page
     .getByRole('button', { name: /^Delete weigh-in/ })
     .first()
@@ -47,7 +47,7 @@ test('Body, from empty to one point', async ({ page, phone }) => {
   await phone.pressButton('Enter weight instead');
   await page.getByRole('textbox', { name: 'Weight' }).fill('720');
   await phone.pressButton('Save');
-  await captureScreen(page, 'enter-weight-error');
+  await captureScreen(page, 'enter-weight-error', { largeText: true });
   await page.getByRole('textbox', { name: 'Weight' }).fill('72');
   await phone.pressButton('Save');
   await captureScreen(page, 'body-one-point');
@@ -76,5 +76,5 @@ test('Weigh in', async ({ page, phone }) => {
   await expect(page.getByText('Step on', { exact: true })).toBeVisible();
   await stepOnScale(page);
   await expect(page.getByText('Weigh-in saved')).toBeVisible();
-  await captureScreen(page, 'weigh-in-result', { small: true });
+  await captureScreen(page, 'weigh-in-result', { small: true, largeText: true });
 });

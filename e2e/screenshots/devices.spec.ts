@@ -15,7 +15,7 @@ test('Adding a device', async ({ page, phone }) => {
   await captureScreen(page, 'devices-permission');
   await phone.pressButton('Continue');
   await expect(page.getByText('HS Bike 1')).toBeVisible();
-  await captureScreen(page, 'devices-scan', { small: true });
+  await captureScreen(page, 'devices-scan', { small: true, largeText: true });
 
   await dropLink(page, 'bike');
   await phone.pressButton('Pair HS Bike 1');
@@ -53,7 +53,7 @@ test('Devices and their options', async ({ page, phone }) => {
   await pairDevice(page, 'hrm');
   await phone.pressButton('Connect HS Bike 1');
   await phone.fastForward(10);
-  await captureScreen(page, 'devices', { small: true });
+  await captureScreen(page, 'devices', { small: true, largeText: true });
 
   for (const option of ['Rename', 'Change type', 'Forget device']) {
     await phone.pressButton('Options for HS Bike 1');

@@ -41,7 +41,7 @@ async function turnOnSwitch(phone: Phone, name: string) {
 test('Health on Summary', async ({ page, phone }) => {
   await openSummary(phone);
   await expect(page.getByText('Add your workouts to Apple Health?')).toBeVisible();
-  await captureScreen(page, 'health-invite', { small: true });
+  await captureScreen(page, 'health-invite', { small: true, largeText: true });
   await captureStatusRow(page, 'Off', 'health-row-off');
 
   await setHealthConditions(page, { failureCount: 4 });
@@ -78,7 +78,7 @@ test('Health settings, from off to a failed backfill', async ({ page, phone }) =
   await captureScreen(page, 'health-backfill', { small: true });
   await phone.fastForward(ALL_RETRIES_SEC);
   await expect(page.getByText('Couldn’t sync')).toBeVisible();
-  await captureScreen(page, 'health-failed', { small: true });
+  await captureScreen(page, 'health-failed', { small: true, largeText: true });
 });
 
 test('Health settings, refused', async ({ page, phone }) => {

@@ -4,6 +4,7 @@ import { createWorkout } from '../../test/factories';
 import { expect, test } from '../fixtures';
 import { createMember, type Member } from '../Phone';
 import { captureScreen } from './captureScreen';
+import { holdRequests } from './holdRequests';
 
 /** A Friday evening. */
 const NOW = new Date('2026-10-09T19:00:00Z');
@@ -98,7 +99,9 @@ test('History, empty', async ({ page, phone }) => {
 test('History and Summary', async ({ page, phone }) => {
   await phone.launch({ url: '/progress', member: await createMemberWithHistory(), time: NOW });
   await expect(page.getByRole('button', { name: /Power Intervals/ })).toBeVisible();
-  await captureScreen(page, 'history', { small: true });
+  await captureScreen(page, 'history', { small: true, largeText: true });
+  await page.getByRole('button', { name: /Free lift/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'history-scrolled');
 
   await phone.pressButton(/Power Intervals/);
   await phone.pressButton('Not now');
@@ -106,6 +109,9 @@ test('History and Summary', async ({ page, phone }) => {
   await page.mouse.down();
   await captureScreen(page, 'summary-scrubbing');
   await page.mouse.up();
+  await phone.pressButton('Share');
+  await captureScreen(page, 'summary-share');
+  await phone.pressButton('Dismiss');
   await phone.pressButton('Close');
 
   for (const [name, title] of Object.entries({
@@ -116,7 +122,7 @@ test('History and Summary', async ({ page, phone }) => {
   })) {
     await phone.pressButton(title);
     await expect(page.getByRole('img', { name: /chart/ })).toBeVisible();
-    await captureScreen(page, `summary-${name}`, { small: true });
+    await captureScreen(page, `summary-${name}`, { small: true, largeText: true });
     await phone.pressButton('Close');
   }
 
@@ -128,8 +134,11 @@ test('History and Summary', async ({ page, phone }) => {
   await phone.pressButton('Keep workout');
   await phone.pressButton('Close');
 
-  await phone.setOnline(false);
+  const failRequests = await holdRequests(page, '/sessions/**');
   await phone.pressButton(/Double Pole Climb/);
+  await expect(page.getByLabel('Loading charts')).toBeVisible();
+  await captureScreen(page, 'summary-ski-loading');
+  failRequests();
   await expect(page.getByText(/charts will load/)).toBeVisible();
   await captureScreen(page, 'summary-ski-offline');
 });

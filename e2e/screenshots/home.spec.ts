@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { pairDevice } from '../devices';
 import { expect, test } from '../fixtures';
 import { createMember } from '../Phone';
@@ -13,6 +14,13 @@ test('Home, without a plan', async ({ page, phone }) => {
   await phone.openTab('Home');
   await expect(page.getByText('Today’s workout')).toBeVisible();
   await captureScreen(page, 'home-goal');
+});
+
+test('Home, with a plan, workouts and weigh-ins', async ({ page, phone }) => {
+  await phone.launch({ member: await createMember({ email: TEST_LOGINS.demo }) });
+  await expect(page.getByText(/ in 30 days$/)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await captureScreen(page, 'home', { small: true, largeText: true });
 });
 
 const PLAN_STATES = [
@@ -33,7 +41,10 @@ for (const { name, text, ...progress } of PLAN_STATES) {
     await captureScreen(page, `home-plan-${name}`, { small: name === 'active' });
 
     await phone.pressButton(/Strong Start/);
-    await captureScreen(page, `plan-${name}`, { small: name !== 'done' });
+    await captureScreen(page, `plan-${name}`, {
+      small: name !== 'done',
+      largeText: name !== 'done',
+    });
     if (name !== 'active') return;
     await phone.pressButton(/^Day 15,/);
     await captureScreen(page, 'plan-day');

@@ -1,4 +1,4 @@
-import { dropLink, pairDevice } from '../devices';
+import { dropLink, pairDevice, setBluetoothState } from '../devices';
 import { expect, test } from '../fixtures';
 import { openFreeMode, startFreeWorkout } from '../recording';
 import { captureScreen } from './captureScreen';
@@ -9,7 +9,17 @@ test('Free mode and Connect', async ({ page, phone }) => {
   await captureScreen(page, 'free-mode-unpaired', { small: true });
   await phone.pressButton('Start workout');
   await expect(page.getByText('Connect your rower')).toBeVisible();
-  await captureScreen(page, 'connect');
+  await captureScreen(page, 'connect', { small: true });
+
+  await phone.pressButton('Back');
+  await pairDevice(page, 'rower');
+  await dropLink(page, 'rower');
+  await openFreeMode(phone, 'rower');
+  await phone.pressButton('Start workout');
+  await expect(page.getByText('Connect your rower')).toBeVisible();
+  await captureScreen(page, 'connect-waiting', { small: true });
+  await setBluetoothState(page, 'off');
+  await captureScreen(page, 'connect-bluetooth-off', { small: true });
 });
 
 test('Live, bike', async ({ page, phone }) => {
@@ -18,8 +28,7 @@ test('Live, bike', async ({ page, phone }) => {
   await pairDevice(page, 'hrm');
   await openFreeMode(phone, 'bike');
   await page.getByRole('radio', { name: 'Time' }).click();
-  await expect(page.getByText(/is paired$/)).toBeHidden();
-  await captureScreen(page, 'free-mode-target');
+  await captureScreen(page, 'free-mode-target', { largeText: true });
   for (let index = 0; index < 3; index += 1) await phone.pressButton('Decrease target');
   await phone.pressButton('Start workout');
 
@@ -28,7 +37,7 @@ test('Live, bike', async ({ page, phone }) => {
   await phone.pressButton('Back to workout');
   await phone.pressButton('Resume');
   await phone.fastForward(170);
-  await captureScreen(page, 'live-bike', { small: true });
+  await captureScreen(page, 'live-bike', { small: true, largeText: true });
 
   await dropLink(page, 'bike');
   await captureScreen(page, 'live-reconnecting', { small: true });
@@ -53,7 +62,6 @@ for (const equipment of ['rower', 'ski', 'elliptical']) {
     await pairDevice(page, equipment);
     await startFreeWorkout(phone, equipment);
     await phone.fastForward(70);
-    await expect(page.getByText(/is paired$/)).toBeHidden();
     await captureScreen(page, `live-${equipment}`, { small: true });
   });
 }
@@ -89,9 +97,9 @@ test('Live, dumbbells', async ({ page, phone }) => {
   await phone.pressButton('Increase load');
   await phone.pressButton('Log set');
   await phone.jump(40);
-  await captureScreen(page, 'live-dumbbell', { small: true });
+  await captureScreen(page, 'live-dumbbell', { small: true, largeText: true });
   await phone.pressButton(/^Edit Goblet squat · Set 1/);
-  await captureScreen(page, 'live-edit-set');
+  await captureScreen(page, 'live-edit-set', { largeText: true });
   await phone.pressButton('Save set');
   await phone.pressButton('Change exercise');
   await captureScreen(page, 'live-exercises');

@@ -6,7 +6,7 @@ import { captureScreen } from './captureScreen';
 test('Settings', async ({ page, phone }) => {
   await phone.launch({ member: await createMember({ email: TEST_LOGINS.demo }), url: '/settings' });
   await expect(page.getByText('Show me on the boards')).toBeVisible();
-  await captureScreen(page, 'settings', { small: true });
+  await captureScreen(page, 'settings', { small: true, largeText: true });
   await page.getByText('Delete account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
   await phone.pressButton('Delete account');
@@ -21,7 +21,7 @@ test('Settings, profile, goal and units', async ({ page, phone }) => {
     units: /Units/,
   })) {
     await phone.pressButton(rowName);
-    await captureScreen(page, `settings-${name}`);
+    await captureScreen(page, `settings-${name}`, { largeText: true });
     await phone.pressButton('Back');
   }
 });
@@ -32,7 +32,7 @@ test('Settings, notifications', async ({ page, phone }) => {
     globalThis.devServices.reminders.store.setState({ permission: 'denied' }),
   );
   await page.getByLabel('Daily reminder').click();
-  await captureScreen(page, 'settings-notifications-denied');
+  await captureScreen(page, 'settings-notifications-denied', { largeText: true });
   await phone.pressButton('Open Settings');
   await phone.setOnline(true);
   await captureScreen(page, 'settings-notifications');

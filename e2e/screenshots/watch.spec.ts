@@ -1,7 +1,7 @@
 import { pairDevice } from '../devices';
 import { expect, test } from '../fixtures';
 import { getWatchFace, pressWatchButton, setWatchStatus, togglePanel } from '../watch';
-import { captureScreen } from './captureScreen';
+import { captureColorSchemes, captureScreen } from './captureScreen';
 
 const TITLES = {
   notPaired: 'No Apple Watch yet',
@@ -34,5 +34,5 @@ test('The watch in Devices and in the simulator', async ({ page, phone }) => {
   await pressWatchButton(page, 'Free ride');
   await phone.fastForward(75);
   await getWatchFace(page).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'watch-simulator');
+  await captureColorSchemes(page, 'watch-simulator');
 });
