@@ -78,3 +78,14 @@ test('Weigh in', async ({ page, phone }) => {
   await expect(page.getByText('Weigh-in saved')).toBeVisible();
   await captureScreen(page, 'weigh-in-result', { small: true, largeText: true });
 });
+
+test('Weigh in, scale without a free user slot', async ({ page, phone }) => {
+  await phone.launch();
+  await pairDevice(page, 'scale');
+  await page.evaluate(() => globalThis.devServices.bluetooth.equipment.scale.occupyAllUserSlots());
+  await phone.openTab('Progress');
+  await page.getByRole('radio', { name: 'Body' }).click();
+  await phone.pressButton('Weigh in');
+  await expect(page.getByText('Your scale has no room for you')).toBeVisible();
+  await captureScreen(page, 'weigh-in-scale-full');
+});

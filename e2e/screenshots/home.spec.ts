@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { createDailyBodyRecords } from '../../test/bodyFactories';
 import { pairDevice } from '../devices';
 import { expect, test } from '../fixtures';
 import { createMember } from '../Phone';
@@ -16,9 +17,9 @@ test('Home, without a plan', async ({ page, phone }) => {
   await captureScreen(page, 'home-goal');
 });
 
-test('Home, with a plan, workouts and weigh-ins', async ({ page, phone }) => {
+test('Home, with workouts and weigh-ins', async ({ page, phone }) => {
   await phone.launch({ member: await createMember({ email: TEST_LOGINS.demo }) });
-  await expect(page.getByText(/ in 30 days$/)).toBeVisible();
+  await expect(page.getByText(/ · 30 days$/)).toBeVisible();
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen(page, 'home', { small: true, largeText: true });
 });
@@ -35,6 +36,10 @@ for (const { name, text, ...progress } of PLAN_STATES) {
     const member = await createMember();
     const time = getPastMorning(1);
     await seedEnrollment(member, { time, ...progress });
+    for (const [index, record] of createDailyBodyRecords(20).slice(2).entries()) {
+      const weightKg = 78.4 + index / 16 + Math.sin(index) / 8;
+      await member.api.post('/body-records', { body: { ...record, weightKg } });
+    }
     await phone.launch({ member, time });
     await expect(page.getByText(text)).toBeVisible();
     await expect(page.getByText('Last workout')).toBeVisible();

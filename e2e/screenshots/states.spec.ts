@@ -8,7 +8,7 @@ import { captureScreen } from './captureScreen';
 import { holdRequests } from './holdRequests';
 
 const LOADED_SCREENS = [
-  { name: 'home', url: '/', pathGlob: '/sessions**', failedText: 'Pair a device or start' },
+  { name: 'home', url: '/', pathGlob: '/sessions**', failedText: 'haven’t loaded yet' },
   { name: 'classes', url: '/train', pathGlob: '/classes' },
   { name: 'class', url: `/classes/${randomUUID()}`, pathGlob: '/classes' },
   { name: 'plans', url: '/train?section=plans', pathGlob: '/plans' },
@@ -57,7 +57,7 @@ test('Not found', async ({ page, phone }) => {
 test('Offline, with saved data', async ({ page, phone }) => {
   await phone.launch({ member: await createMember({ email: TEST_LOGINS.demo }) });
   await expect(page.getByText('Last workout')).toBeVisible();
-  await expect(page.getByText(/ in 30 days$/)).toBeVisible();
+  await expect(page.getByText(/ · 30 days$/)).toBeVisible();
   await page.waitForFunction(() =>
     ['Twenty Ten Sprints', 'Row to 10K'].every((title) =>
       Object.values(localStorage).some((value) => value.includes(title)),
@@ -78,4 +78,18 @@ test('Offline, with saved data', async ({ page, phone }) => {
   }
   await phone.openTab('Home');
   await captureScreen(page, 'home-offline');
+});
+
+test('Storage that cannot be read', async ({ page, phone }) => {
+  await phone.launch();
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('profile')) throw new Error(`Cannot read ${key}`);
+      return getItem.call(this, key);
+    };
+  });
+  await phone.relaunch();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'launch-error');
 });

@@ -11,6 +11,7 @@ import { useAccount } from '@/features/account/AccountContext';
 import { isWatchPaired, useWatchStatus } from '@/features/watch/useWatchStatus';
 import { WatchCard } from '@/features/watch/WatchCard';
 
+import { AccessorySuggestions } from './AccessorySuggestions';
 import { BluetoothProblemCard } from './BluetoothProblemCard';
 import { DeviceCard } from './DeviceCard';
 import { DeviceOptionsSheet } from './DeviceOptionsSheet';
@@ -63,6 +64,7 @@ export function DevicesScreen(): ReactElement {
           onOpenOptions={() => setOptionsDevice(device)}
         />
       ))}
+      {devices.length > 0 && <AccessorySuggestions devices={devices} />}
       {optionsDevice && (
         <DeviceOptionsSheet device={optionsDevice} onClose={() => setOptionsDevice(null)} />
       )}

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createPlan } from '../../../test/catalogue';
 import { createTestServices } from '../../../test/createTestServices';
 import { pairDevice } from '../../../test/devices';
-import { createWorkout } from '../../../test/factories';
+import { createProfile, createWorkout } from '../../../test/factories';
 import { pressControl } from '../../../test/interactions';
 import { renderJoinedPlan } from '../../../test/plans';
 import { advanceTime, renderApp } from '../../../test/renderApp';
@@ -107,4 +107,18 @@ test('a plan day whose class was unpublished becomes a free workout', async () =
 
   expect(screen.getByText('Free ride')).toBeOnTheScreen();
   expect(screen.getByText('Bike · 20 min · Day 1 of your plan')).toBeOnTheScreen();
+});
+
+test('the greeting uses the first word of the display name', async () => {
+  await renderApp({ profile: createProfile({ displayName: 'Ana Lopez' }) });
+
+  expect(screen.getByText('Morning, Ana')).toBeOnTheScreen();
+});
+
+test('a member without weigh-ins is led to Body', async () => {
+  await renderApp();
+
+  await pressControl(/Track weight/);
+
+  expect(screen.getByRole('radio', { name: 'Body' })).toBeChecked();
 });

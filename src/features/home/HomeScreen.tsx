@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EQUIPMENT_ICONS } from '@/components/EquipmentGlyph';
@@ -39,22 +40,27 @@ export function HomeScreen(): ReactElement {
   const hasEquipment = useStore(devices.store, (state) =>
     EQUIPMENT_KINDS.some((kind) => state.devices.some((device) => device.kind === kind)),
   );
-  const isRestoring = useStore(
-    workouts.restoreStore,
-    ({ isRestored, error }) => !isRestored && !error,
-  );
+  const { isRestored, error } = useStore(workouts.restoreStore);
+  const [firstName] = displayName.split(' ');
   const isEmpty = !hasPlan && !hasWorkouts && !hasEquipment;
 
   return (
     <Screen
       eyebrow={formatLongDate(nowMs)}
-      title={`${getGreeting(nowMs)}, ${displayName}`}
+      title={`${getGreeting(nowMs)}, ${firstName}`}
       action={
         <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
       }
       onRefresh={refresh}
     >
-      {isEmpty && isRestoring ? (
+      {!isRestored && error !== null && (
+        <Banner
+          variant="offline"
+          message="Your earlier workouts haven’t loaded yet."
+          action={{ label: 'Retry', onPress: () => void refresh() }}
+        />
+      )}
+      {isEmpty && !isRestored && !error ? (
         <Skeleton heights={SKELETON_HEIGHTS} />
       ) : (
         <>

@@ -42,7 +42,7 @@ export function WeightTile(): ReactElement {
       caption={
         change === null
           ? formatRelativeDay(latestRecord.measuredAt, nowMs)
-          : `${metric.describeChange(change)} in ${DEFAULT_RANGE_DAYS} days`
+          : `${metric.describeChange(change)} · ${DEFAULT_RANGE_DAYS} days`
       }
       onPress={openBody}
     >

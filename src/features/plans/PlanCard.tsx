@@ -12,6 +12,7 @@ import { useClasses } from '@/features/classes/useCatalogue';
 import { GOAL_OPTIONS } from '@/features/profile/profileOptions';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
 
+import { PlanCover } from './PlanCover';
 import { describePlan } from './planLabels';
 import { PlanProgressBar } from './PlanProgressBar';
 import { buildPlanPreview } from './planView';
@@ -51,14 +52,17 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement {
       {joinedPlan ? (
         <PlanProgressBar plan={joinedPlan} />
       ) : (
-        <Row gap="lg" wrap>
-          {preview.equipment.map((kind) => (
-            <Row key={kind} gap="sm">
-              <Icon icon={EQUIPMENT_ICONS[kind]} tone={kind} size="iconLarge" />
-              <Text variant="captionStrong">{DEVICE_KIND_NAMES[kind]}</Text>
-            </Row>
-          ))}
-        </Row>
+        <>
+          <PlanCover plan={preview} />
+          <Row gap="lg" wrap>
+            {preview.equipment.map((kind) => (
+              <Row key={kind} gap="sm">
+                <Icon icon={EQUIPMENT_ICONS[kind]} tone={kind} size="iconLarge" />
+                <Text variant="captionStrong">{DEVICE_KIND_NAMES[kind]}</Text>
+              </Row>
+            ))}
+          </Row>
+        </>
       )}
     </Card>
   );

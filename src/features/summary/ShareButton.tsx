@@ -7,7 +7,6 @@ import { type ReactElement, useState } from 'react';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { WorkoutSession } from '@/api/types';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -66,7 +65,6 @@ export function ShareButton({ workout }: { workout: WorkoutSession }): ReactElem
           onPress={() => trackSharing(shareFitFile())}
         />
         {errorMessage && <Banner variant="error" message={errorMessage} />}
-        <Button label="Cancel" variant="secondary" onPress={closeSheet} />
       </Sheet>
     </>
   );

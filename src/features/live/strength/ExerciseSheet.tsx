@@ -34,6 +34,7 @@ export function ExerciseSheet(props: ExerciseSheetProps): ReactElement {
     <Sheet visible title="Choose an exercise" onClose={onClose}>
       <TextField
         label="Search or add your own"
+        placeholder="Lunge, press, curl…"
         maxLength={MAX_EXERCISE_NAME_LENGTH}
         returnKeyType="done"
         value={text}
