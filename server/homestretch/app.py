@@ -25,15 +25,17 @@ from homestretch.health.router import router as health_router
 from homestretch.leaderboards.router import router as leaderboards_router
 from homestretch.mail import Mailer
 from homestretch.manuals.router import router as manuals_router
-from homestretch.middleware import CacheControlMiddleware, PayloadTooLargeMiddleware
+from homestretch.middleware import (
+    MAX_BODY_SIZE_BYTES,
+    CacheControlMiddleware,
+    PayloadTooLargeMiddleware,
+)
 from homestretch.plans.router import router as plans_router
 from homestretch.push.router import router as push_router
 from homestretch.resources import Resources
 from homestretch.settings import Settings
 from homestretch.users.router import router as users_router
 from homestretch.workouts.router import router as workouts_router
-
-MAX_BODY_SIZE_BYTES = 8 * 1024 * 1024
 
 API_ROUTERS = [
     health_router,

@@ -4,6 +4,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from homestretch.error_handlers import create_error_response
 from homestretch.errors import ApiError, ErrorCode
 
+MAX_BODY_SIZE_BYTES = 8 * 1024 * 1024
+
 
 class CacheControlMiddleware:
     """Keeps tokens and health data out of HTTP caches, and has static files revalidated."""

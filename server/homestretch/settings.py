@@ -1,9 +1,16 @@
 import sys
 from pathlib import Path
-from typing import Self
+from typing import NoReturn, Self
 
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from uvicorn.config import STARTUP_FAILURE
+
+
+def abort_startup(message: str) -> NoReturn:
+    """After any other exit status, Uvicorn would restart its workers forever."""
+    print(message, file=sys.stderr)
+    sys.exit(STARTUP_FAILURE)
 
 
 class EnvironmentSettings(BaseSettings):
@@ -22,7 +29,7 @@ class EnvironmentSettings(BaseSettings):
                 f"Environment variable {prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}"
                 for detail in error.errors()
             )
-            sys.exit("\n".join(lines))
+            abort_startup("\n".join(lines))
 
 
 class DatabaseSettings(EnvironmentSettings):

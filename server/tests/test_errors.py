@@ -1,7 +1,7 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from homestretch.app import MAX_BODY_SIZE_BYTES
+from homestretch.middleware import MAX_BODY_SIZE_BYTES
 from tests.factories import build_body_record, build_workout
 from tests.support import get_error
 

@@ -4,7 +4,7 @@ import io
 import json
 import tracemalloc
 from unittest.mock import Mock
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
@@ -105,6 +105,16 @@ def test_archive_holds_nothing_of_another_member(member, other_member, engine, s
     text = "".join(name + archive.read(name).decode() for name in archive.namelist())
     markers = [other_member.email, "Robin", *(record["id"] for record in vars(other_data).values())]
     assert [marker for marker in markers if marker in text] == []
+
+
+def test_entries_are_dated_and_compressed(member, export, run_job):
+    run_job()
+
+    entries = open_archive(member, export).infolist()
+
+    assert {(entry.date_time[0] > 1980, entry.compress_type) for entry in entries} == {
+        (True, ZIP_DEFLATED)
+    }
 
 
 def test_sample_csv_leaves_a_gap_empty(member, export, run_job):

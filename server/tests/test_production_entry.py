@@ -12,6 +12,7 @@ import httpx2
 import pytest
 from sqlalchemy.exc import DBAPIError
 from sqlmodel import literal, select
+from uvicorn.config import STARTUP_FAILURE
 
 from tests.factories import build_body_record
 from tests.support import post_code_request, verify_code
@@ -61,15 +62,22 @@ def run_server(environment, log_path):
         process.wait()
 
 
-def test_server_refuses_a_short_secret_without_printing_it(environment, log_path):
-    with (
-        run_server(environment | {"SECRET_KEY": "too-short"}, log_path) as client,
-        pytest.raises(httpx2.TransportError),
-    ):
-        client.get("/health")
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("SECRET_KEY", "too-short"), ("DATA_DIRECTORY", __file__)],
+    ids=["short secret", "file as directory"],
+)
+def test_invalid_setting_is_named_and_stops_uvicorn(environment, name, value):
+    result = subprocess.run(
+        [sys.executable, "-m", "homestretch.main"],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | environment | {name: value},
+        capture_output=True,
+        text=True,
+    )
 
-    assert "SECRET_KEY" in log_path.read_text()
-    assert "too-short" not in log_path.read_text()
+    assert result.returncode == STARTUP_FAILURE
+    assert result.stderr.startswith(f"Environment variable {name}:")
 
 
 def test_server_has_no_dev_route(client):

@@ -21,18 +21,29 @@ def set_required_variables(monkeypatch):
 
 @pytest.mark.parametrize("is_empty", [False, True])
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)
-def test_required_variable_has_no_default(monkeypatch, name, is_empty):
+def test_required_variable_has_no_default(monkeypatch, capsys, name, is_empty):
     if is_empty:
         monkeypatch.setenv(name, "")
     else:
         monkeypatch.delenv(name)
     settings_class = SmtpSettings if name.startswith("SMTP_") else Settings
 
-    with pytest.raises(SystemExit, match=f"^Environment variable {name}: Field required$"):
+    with pytest.raises(SystemExit):
         settings_class.load_or_exit()
+
+    assert capsys.readouterr().err == f"Environment variable {name}: Field required\n"
 
 
 def test_empty_optional_variable_is_unset(monkeypatch):
     monkeypatch.setenv("SMTP_USERNAME", "")
 
     assert SmtpSettings.load_or_exit().username is None
+
+
+def test_invalid_secret_is_not_printed(monkeypatch, capsys):
+    monkeypatch.setenv("SECRET_KEY", "too-short")
+
+    with pytest.raises(SystemExit):
+        Settings.load_or_exit()
+
+    assert "too-short" not in capsys.readouterr().err

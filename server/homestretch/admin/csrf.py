@@ -6,6 +6,8 @@ from typing import Annotated
 from fastapi import Depends, HTTPException, Request
 from starlette.datastructures import FormData
 
+from homestretch.middleware import MAX_BODY_SIZE_BYTES
+
 CSRF_COOKIE_NAME = "admin_csrf"
 # Above the field count of the largest class that the form accepts.
 MAX_FORM_FIELD_COUNT = 2000
@@ -25,7 +27,9 @@ def verify_csrf_token(request: Request, token: str) -> None:
 
 
 async def read_verified_form(request: Request) -> FormData:
-    form_data = await request.form(max_files=0, max_fields=MAX_FORM_FIELD_COUNT)
+    form_data = await request.form(
+        max_files=0, max_fields=MAX_FORM_FIELD_COUNT, max_part_size=MAX_BODY_SIZE_BYTES
+    )
     verify_csrf_token(request, str(form_data.get("csrf_token", "")))
     return form_data
 

@@ -4,7 +4,9 @@ import csv
 import io
 import unicodedata
 from collections.abc import Iterable, Mapping, Sequence
-from zipfile import ZipFile
+from datetime import UTC, datetime
+from typing import IO
+from zipfile import ZipFile, ZipInfo
 
 from pydantic_core import to_json, to_jsonable_python
 
@@ -27,8 +29,15 @@ def format_cell(value: object) -> object:
     return escape_formula(str(to_jsonable_python(value)))
 
 
+def open_entry(archive: ZipFile, file_name: str) -> IO[bytes]:
+    """`ZipFile.open` alone would date the entry 1980."""
+    info = ZipInfo(file_name, datetime.now(UTC).timetuple()[:6])
+    info.compress_type = archive.compression
+    return archive.open(info, "w")
+
+
 def write_json(archive: ZipFile, name: str, records: Records) -> None:
-    with archive.open(f"{name}.json", "w") as entry:
+    with open_entry(archive, f"{name}.json") as entry:
         entry.write(b"[")
         for index, record in enumerate(records):
             entry.write((b",\n" if index else b"\n") + to_json(record))
@@ -37,7 +46,7 @@ def write_json(archive: ZipFile, name: str, records: Records) -> None:
 
 def write_csv(archive: ZipFile, name: str, field_names: Sequence[str], records: Records) -> None:
     # Excel reads a file as UTF-8 only if it starts with a byte order mark.
-    with io.TextIOWrapper(archive.open(f"{name}.csv", "w"), "utf-8-sig", newline="") as entry:
+    with io.TextIOWrapper(open_entry(archive, f"{name}.csv"), "utf-8-sig", newline="") as entry:
         writer = csv.writer(entry, quoting=csv.QUOTE_NONNUMERIC)
         writer.writerow(field_names)
         for record in records:

@@ -45,3 +45,12 @@ def test_a_model_has_one_manual(editor, form):
 )
 def test_the_preview_shows_short_unpunctuated_lines_as_headings(form, body, expected_headings):
     assert form.preview({"body": body}).get_texts("h3") == expected_headings
+
+
+def test_a_text_of_over_a_megabyte_gets_its_error_and_is_kept(form):
+    body = "x" * 1_100_000
+
+    page = form.publish(MANUAL | {"body": body})
+
+    assert page.errors == {"body": "Use at most 50,000 characters."}
+    assert page.read_values()["body"] == body
