@@ -2,8 +2,10 @@ import { systemClock } from '@/services/clock';
 
 import { FREE_RIDE, PEDALLING, START_TIME_MS } from '../../../test/recording/recorderDriver';
 import { RecordingHarness } from '../../../test/recording/RecordingHarness';
+import { mockTimeZone } from '../../../test/timeZone';
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS }));
+afterEach(() => jest.restoreAllMocks());
 
 async function startRide(durationSec, harness = new RecordingHarness()) {
   harness.recording.start(FREE_RIDE);
@@ -103,6 +105,13 @@ describe('recording', () => {
     await harness.send(30);
     await harness.recording.end();
     expect(harness.saved[0].workout.endedAt).toBe('2026-06-01T07:01:00.000Z');
+  });
+
+  it('stores the offset of a time zone that changed since the launch', async () => {
+    mockTimeZone('Asia/Tokyo');
+    const { recording, saved } = await startRide(60);
+    await recording.end();
+    expect(saved[0].workout).toMatchObject({ timeZone: 'Asia/Tokyo', utcOffsetMin: 540 });
   });
 
   it('reports a silent machine without its last values', async () => {

@@ -5,6 +5,7 @@ import type { AppStateMonitor } from '@/services/appState';
 import type { BackgroundExecution } from '@/services/backgroundExecution';
 import type { Clock } from '@/services/clock';
 import type { JsonStorage } from '@/storage/JsonStorage';
+import { getUtcOffsetMin } from '@/units/utcOffset';
 
 import { ActiveWorkout } from './ActiveWorkout';
 import { CheckpointSlots } from './CheckpointSlots';
@@ -96,7 +97,7 @@ export class RecordingManager {
       setup,
       startedAtMs,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      utcOffsetMin: 0 - new Date(startedAtMs).getTimezoneOffset(),
+      utcOffsetMin: getUtcOffsetMin(startedAtMs),
     });
     this.activate(recorder, workoutClock, this.slots.getFreeSlot()).connect();
   }
