@@ -99,7 +99,7 @@ const config: ExpoConfig = {
         NSHealthUpdateUsageDescription:
           'Homestretch adds your workouts and weigh-ins to Health, so they count toward your activity and trends.',
         NSHealthShareUsageDescription:
-          'Homestretch does not read your Health data. It only adds what you record in the app.',
+          'The Homestretch phone app does not read your Health data. The watch app reads your heart rate during a workout.',
       },
     ],
     [

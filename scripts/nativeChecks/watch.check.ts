@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { readPlist } from './generatedProjects';
+import { readInfoPlist, readPlist } from './generatedProjects';
 
 const LIBRARY_NAME = 'react-native-watch-connectivity';
 
@@ -51,6 +51,10 @@ void test('the watch app may run a HealthKit workout session in the background',
   assert.deepEqual(infoPlist.WKBackgroundModes, ['workout-processing']);
   assert.match(String(infoPlist.NSHealthShareUsageDescription), /heart rate/);
   assert.match(String(infoPlist.NSHealthUpdateUsageDescription), /heart rate/);
+});
+
+void test('the iOS app’s Health purpose string says that the watch app reads heart rate', () => {
+  assert.match(String(readInfoPlist().NSHealthShareUsageDescription), /watch app .*heart rate/);
 });
 
 void test('the watch app has an icon', () => {
