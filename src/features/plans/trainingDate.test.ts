@@ -1,4 +1,5 @@
-import { addDays, countDaysBetween, getTrainingDate } from './trainingDate';
+import { addDays, countDaysBetween, getTrainingDate, getWorkoutDate } from './trainingDate';
+import { createWorkout } from '../../../test/factories';
 
 test.each([
   ['03:59 belongs to the previous date', '2027-01-13T03:59:59Z', '2027-01-12'],
@@ -21,4 +22,14 @@ test.each([
 test('date arithmetic counts whole days across a daylight-saving change', () => {
   expect(addDays('2027-03-27', 2)).toBe('2027-03-29');
   expect(countDaysBetween('2027-10-30', '2027-11-01')).toBe(2);
+});
+
+test('a workout that crosses 04:00 belongs to the date on which it started', () => {
+  const workout = createWorkout({ startedAt: '2027-01-13T03:50:00Z', durationSec: 1_200 });
+  expect(getWorkoutDate(workout)).toBe('2027-01-12');
+});
+
+test('a workout keeps the date of the time zone in which it was recorded', () => {
+  const workout = createWorkout({ startedAt: '2027-01-12T22:00:00Z', utcOffsetMin: 540 });
+  expect(getWorkoutDate(workout)).toBe('2027-01-13');
 });
