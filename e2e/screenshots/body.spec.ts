@@ -86,6 +86,6 @@ test('Weigh in, scale without a free user slot', async ({ page, phone }) => {
   await phone.openTab('Progress');
   await page.getByRole('radio', { name: 'Body' }).click();
   await phone.pressButton('Weigh in');
-  await expect(page.getByText('Your scale has no room for you')).toBeVisible();
+  await expect(page.getByText('Your scale is full')).toBeVisible();
   await captureScreen(page, 'weigh-in-scale-full');
 });

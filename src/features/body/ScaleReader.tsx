@@ -31,7 +31,7 @@ const FAILURES = {
   },
   noUserSlot: {
     icon: Users,
-    title: 'Your scale has no room for you',
+    title: 'Your scale is full',
     message: 'All of its user profiles are taken. Delete one on the scale, then try again.',
   },
 };

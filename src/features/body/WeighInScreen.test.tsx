@@ -124,5 +124,5 @@ test('a scale without a free user slot says so at once', async () => {
   });
   await advanceTime(1_000);
 
-  expect(screen.getByText('Your scale has no room for you')).toBeOnTheScreen();
+  expect(screen.getByText('Your scale is full')).toBeOnTheScreen();
 });
