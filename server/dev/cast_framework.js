@@ -6,7 +6,8 @@ const context = {
       listener({ data: JSON.parse(data.json) });
     });
   },
-  start() {
+  start(options) {
+    context.mediaElement = options.mediaElement ?? document.querySelector('audio, video');
     // Unlike a TV, a browser plays no sound before the user has clicked in the window.
     document.querySelector('video').muted = true;
   },

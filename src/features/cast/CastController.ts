@@ -21,7 +21,7 @@ const CONNECTION_TIMEOUT_MS = 30_000;
 /** How long the TV keeps the final totals. A workout that starts within it is cast too. */
 const IDLE_TIMEOUT_MS = 120_000;
 
-/** Keeps the TV in step with the recording. It needs no mounted screen, and only reads. */
+/** Sends each state of the recording to the TV. It needs no mounted screen. */
 export class CastController {
   readonly store = createStore<{ connection: CastConnection | null }>(() => ({ connection: null }));
   private subscriptions: Cancel[] = [];
@@ -67,10 +67,10 @@ export class CastController {
     const { connection } = this.store.getState();
     if (!connection) return;
     const { status, device } = connection;
-    if (event.type === 'startFailed') this.abortConnection();
+    if (event.type === 'startFailed') return this.abortConnection();
     // During `connecting`, the other events belong to the previous session.
-    else if (status !== 'connected' && status !== 'reconnecting') return;
-    else if (event.type === 'suspended') this.setConnection({ status: 'reconnecting', device });
+    if (status !== 'connected' && status !== 'reconnecting') return;
+    if (event.type === 'suspended') this.setConnection({ status: 'reconnecting', device });
     else if (event.hasError) this.abortConnection();
     else this.setConnection(null);
   }

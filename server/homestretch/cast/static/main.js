@@ -14,4 +14,6 @@ options.customNamespaces = { [CAST_NAMESPACE]: cast.framework.system.MessageType
 // The framework's timeout counts the time without media of its own player, which is never used.
 options.disableIdleTimeout = true;
 options.skipPlayersLoad = true;
+// By default that player takes the page's first media element, which is the class video.
+options.mediaElement = document.createElement('audio');
 context.start(options);
