@@ -8,7 +8,7 @@ import { openTestAccount } from '../../../test/openTestAccount';
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
 /** Signs in with a connected watch and paired `kinds`, whose links have closed again. */
-async function setUp(kinds = [], profile = createProfile()) {
+async function openAccountWithWatch(kinds = [], profile = createProfile()) {
   const services = createTestServices();
   services.watch.setStatus('connected');
   const account = await openTestAccount(services, { profile });
@@ -35,19 +35,19 @@ async function setUp(kinds = [], profile = createProfile()) {
 
 describe('starting on the watch', () => {
   it('offers the paired machines and dumbbells', async () => {
-    const { watch, getReply } = await setUp(['rower', 'scale']);
+    const { watch, getReply } = await openAccountWithWatch(['rower', 'scale']);
     watch.openApp();
     expect(getReply().options.map(({ title }) => title)).toEqual(['Free row', 'Free lift']);
   });
 
   it('connects the machine and records', async () => {
-    const { startOnWatch, getWorkout } = await setUp(['bike']);
+    const { startOnWatch, getWorkout } = await openAccountWithWatch(['bike']);
     await startOnWatch('bike', 5);
     expect(getWorkout()).toMatchObject({ setup: { title: 'Free ride' }, pauseReason: null });
   });
 
   it('waits for a sleeping machine, and starts when it wakes', async () => {
-    const { services, startOnWatch, getReply, getWorkout } = await setUp(['bike']);
+    const { services, startOnWatch, getReply, getWorkout } = await openAccountWithWatch(['bike']);
     services.bluetooth.equipment.bike.dropLink();
     await startOnWatch('bike', 10);
     expect(getReply().notice).toMatchObject({ kind: 'progress', title: 'Connecting to your bike' });
@@ -58,8 +58,8 @@ describe('starting on the watch', () => {
     expect(getReply().workout.title).toBe('Free ride');
   });
 
-  it('gives up after 30 s, and does not start when the machine wakes later', async () => {
-    const { services, startOnWatch, getReply, getWorkout } = await setUp(['bike']);
+  it('times out after 30 s, and does not start when the machine wakes later', async () => {
+    const { services, startOnWatch, getReply, getWorkout } = await openAccountWithWatch(['bike']);
     services.bluetooth.equipment.bike.dropLink();
     await startOnWatch('bike', 31);
     services.bluetooth.equipment.bike.restoreLink();
@@ -69,14 +69,14 @@ describe('starting on the watch', () => {
   });
 
   it('names Bluetooth as the cause when it is off', async () => {
-    const { services, startOnWatch, getReply } = await setUp(['bike']);
+    const { services, startOnWatch, getReply } = await openAccountWithWatch(['bike']);
     services.bluetooth.setState('off');
     await startOnWatch('bike', 2);
     expect(getReply().notice.message).toMatch(/turn on Bluetooth/);
   });
 
   it('cancels a waiting start on dismiss', async () => {
-    const { services, watch, startOnWatch, getWorkout } = await setUp(['bike']);
+    const { services, watch, startOnWatch, getWorkout } = await openAccountWithWatch(['bike']);
     services.bluetooth.equipment.bike.dropLink();
     await startOnWatch('bike', 2);
     watch.sendCommand({ type: 'dismiss' });
@@ -86,7 +86,7 @@ describe('starting on the watch', () => {
   });
 
   it('releases the machine after the workout', async () => {
-    const { account, startOnWatch } = await setUp(['bike']);
+    const { account, startOnWatch } = await openAccountWithWatch(['bike']);
     await startOnWatch('bike', 5);
     await account.recording.discard();
     await advanceSeconds(15);
@@ -95,7 +95,7 @@ describe('starting on the watch', () => {
   });
 
   it('asks a user without a profile to finish on the phone', async () => {
-    const { startOnWatch, getReply, getWorkout } = await setUp([], null);
+    const { startOnWatch, getReply, getWorkout } = await openAccountWithWatch([], null);
     await startOnWatch('dumbbell', 2);
     expect(getReply().notice.message).toMatch(/Finish setting up/);
     expect(getWorkout()).toBeNull();
@@ -107,13 +107,13 @@ describe('mirroring the phone', () => {
     ['bike', { label: 'Power', value: expect.stringMatching(/^\d+$/), unit: 'W' }],
     ['rower', { label: 'Pace', value: expect.stringMatching(/^\d:\d\d$/), unit: '/500 m' }],
   ])('opens the watch app and shows the main metric of a %s', async (equipment, metric) => {
-    const { startOnPhone, getReply } = await setUp([equipment]);
+    const { startOnPhone, getReply } = await openAccountWithWatch([equipment]);
     await startOnPhone(equipment, 10);
     expect(getReply().workout.metrics[1]).toMatchObject(metric);
   });
 
   it('totals the reps of all sets', async () => {
-    const { account, startOnPhone, getReply } = await setUp();
+    const { account, startOnPhone, getReply } = await openAccountWithWatch();
     await startOnPhone('dumbbell', 5);
     account.recording.logSet({ exercise: 'Curl', reps: 12, loadKg: 8 });
     account.recording.logSet({ exercise: 'Press', reps: 9, loadKg: 8 });
@@ -122,7 +122,7 @@ describe('mirroring the phone', () => {
   });
 
   it('offers no resume while the machine is reconnecting', async () => {
-    const { services, startOnPhone, getReply } = await setUp(['bike']);
+    const { services, startOnPhone, getReply } = await openAccountWithWatch(['bike']);
     await startOnPhone('bike', 5);
     services.bluetooth.equipment.bike.dropLink();
     await advanceSeconds(2);
@@ -131,7 +131,7 @@ describe('mirroring the phone', () => {
 
   it('reports the saved distance in the user’s unit', async () => {
     const profile = createProfile({ distanceUnit: 'mi' });
-    const { account, startOnPhone, getReply } = await setUp(['bike'], profile);
+    const { account, startOnPhone, getReply } = await openAccountWithWatch(['bike'], profile);
     await startOnPhone('bike', 90);
     await account.recording.end();
     await advanceSeconds(1);
@@ -139,7 +139,7 @@ describe('mirroring the phone', () => {
   });
 
   it('does not report a workout as saved while its save fails', async () => {
-    const { account, startOnPhone, getReply } = await setUp();
+    const { account, startOnPhone, getReply } = await openAccountWithWatch();
     await startOnPhone('dumbbell', 90);
     jest.spyOn(account.workouts, 'save').mockRejectedValue(new Error('The disk is full'));
     await account.recording.end();
@@ -148,7 +148,7 @@ describe('mirroring the phone', () => {
   });
 
   it('opens the watch app for a recovered workout only once it is resumed', async () => {
-    const { account, services, startOnPhone } = await setUp();
+    const { account, services, startOnPhone } = await openAccountWithWatch();
     await startOnPhone('dumbbell', 70);
     account.dispose();
     services.watch.closeApp();
@@ -162,7 +162,7 @@ describe('mirroring the phone', () => {
   });
 
   it('launches no watch app that is not installed', async () => {
-    const { watch, startOnPhone } = await setUp();
+    const { watch, startOnPhone } = await openAccountWithWatch();
     watch.setStatus('appNotInstalled');
     await startOnPhone('dumbbell', 2);
     expect(watch.store.getState().isAppOpen).toBe(false);
@@ -171,21 +171,21 @@ describe('mirroring the phone', () => {
 
 describe('heart rate', () => {
   it('is saved with the workout', async () => {
-    const { account, startOnWatch } = await setUp();
+    const { account, startOnWatch } = await openAccountWithWatch();
     await startOnWatch('dumbbell', 90);
     await account.recording.end();
     expect(account.recording.store.getState().savedWorkout).toMatchObject({ avgHr: 142 });
   });
 
   it('is dropped outside the plausible range', async () => {
-    const { watch, startOnWatch, getWorkout } = await setUp();
+    const { watch, startOnWatch, getWorkout } = await openAccountWithWatch();
     watch.store.setState({ heartRateBpm: 900 });
     await startOnWatch('dumbbell', 5);
     expect(getWorkout().totals.maxHr).toBeNull();
   });
 
   it('ends with the link, while recording continues', async () => {
-    const { watch, startOnWatch, getWorkout } = await setUp();
+    const { watch, startOnWatch, getWorkout } = await openAccountWithWatch();
     await startOnWatch('dumbbell', 10);
     watch.store.setState({ isInRange: false });
     await advanceSeconds(10);
@@ -195,7 +195,7 @@ describe('heart rate', () => {
 });
 
 it.each(['getStatus', 'launchApp'])('keeps recording when %s throws', async (methodName) => {
-  const { watch, startOnPhone, getWorkout } = await setUp();
+  const { watch, startOnPhone, getWorkout } = await openAccountWithWatch();
   const method = jest.spyOn(watch, methodName).mockImplementation(() => {
     throw new Error('The watch session is not activated');
   });
@@ -205,7 +205,7 @@ it.each(['getStatus', 'launchApp'])('keeps recording when %s throws', async (met
 });
 
 it('stops replying once the account is closed', async () => {
-  const { account, watch, getReply } = await setUp();
+  const { account, watch, getReply } = await openAccountWithWatch();
   account.dispose();
   watch.openApp();
   expect(getReply()).toBeNull();

@@ -1,7 +1,7 @@
 import type { DistanceUnit, WorkoutSession } from '@/api/types';
 import type { DeviceManager } from '@/features/devices/DeviceManager';
 import { createFreeSetup } from '@/features/freeMode/freeWorkout';
-import { getMetricDisplay, type MetricName } from '@/features/live/liveMetrics';
+import { getMetricDisplay, type MetricDisplay, type MetricName } from '@/features/live/liveMetrics';
 import {
   canResumeWorkout,
   canSaveWorkout,
@@ -84,9 +84,8 @@ export function describeSavedWorkout(
 function describeMainMetric(workout: LiveWorkout, distanceUnit: DistanceUnit): WatchMetric {
   const { setup, readings, sets, countedReps } = workout;
   if (setup.equipment === 'dumbbell') {
-    const repCount = countReps(sets) + countedReps;
-    const unit = repCount === 1 ? 'rep' : 'reps';
-    return { label: 'Reps', value: String(repCount), unit, tone: 'power' };
+    const [reps] = formatCount(countReps(sets) + countedReps, 'rep');
+    return createMetric({ label: 'Reps', tone: 'power', ...reps });
   }
   if (EQUIPMENT_TERMS[setup.equipment].usesPace) {
     const pace = describeMetric('pace', workout, distanceUnit);
@@ -101,6 +100,9 @@ function describeMetric(
   workout: LiveWorkout,
   distanceUnit: DistanceUnit,
 ): WatchMetric {
-  const { label, value, unit, tone } = getMetricDisplay(name, workout, distanceUnit);
+  return createMetric(getMetricDisplay(name, workout, distanceUnit));
+}
+
+function createMetric({ label, value, unit, tone }: MetricDisplay): WatchMetric {
   return { label, value: value ?? MISSING_VALUE, unit: unit ?? '', tone };
 }
