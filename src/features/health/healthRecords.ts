@@ -11,6 +11,7 @@ import type {
   SeriesPoint,
   TimeInterval,
 } from '@/services/healthStore';
+import { getUtcOffsetMin } from '@/units/utcOffset';
 import { isInRange } from '@/units/numbers';
 
 /** One hour at full resolution. It keeps a Health Connect series far below 1 MB per record. */
@@ -59,7 +60,7 @@ export function buildHealthWeighIn(weighIn: BodyRecord, nowMs: number): HealthWe
     id: weighIn.id,
     version: Math.floor(nowMs),
     timeMs,
-    utcOffsetMin: 0 - new Date(timeMs).getTimezoneOffset(),
+    utcOffsetMin: getUtcOffsetMin(timeMs),
     weightKg: weighIn.weightKg,
     bodyFatPct: bodyFatPct !== null && bodyFatPct < 100 ? bodyFatPct : null,
     isManualEntry: weighIn.source === 'manual',
