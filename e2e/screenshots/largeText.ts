@@ -7,8 +7,8 @@ const MIN_FIXED_FONT_SIZE = 44;
 /** Emulates the system font scale, which react-native-web ignores. Returns the undo function. */
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
   await page.evaluate(
-    ([scale, minFixedSize]) => {
-      const isScalable = (element: Element) =>
+    ({ scale, minFixedSize }) => {
+      const isScalable = (element: Element): boolean =>
         parseFloat(getComputedStyle(element).fontSize) < minFixedSize;
       [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] *, input, select')]
         .filter((element) => isScalable(element) && isScalable(element.parentElement!))
@@ -23,7 +23,7 @@ export async function enlargeText(page: Page): Promise<() => Promise<void>> {
           if (lineHeight === 'normal') element.style.setProperty('--line-height', lineHeight);
         });
     },
-    [FONT_SCALE, MIN_FIXED_FONT_SIZE],
+    { scale: FONT_SCALE, minFixedSize: MIN_FIXED_FONT_SIZE },
   );
   const styleTag = await page.addStyleTag({
     content: `[data-large-text] {

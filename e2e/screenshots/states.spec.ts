@@ -52,6 +52,9 @@ test('Not found', async ({ page, phone }) => {
     await expect(page.getByText(/no longer available|not found/)).toBeVisible();
     await captureScreen(page, `${name}-not-found`);
   }
+  await phone.relaunch('/unknown');
+  await expect(page.getByText('That link leads nowhere')).toBeVisible();
+  await captureScreen(page, 'link-not-found');
 });
 
 test('Offline, with saved data', async ({ page, phone }) => {

@@ -58,7 +58,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, styles[size], styles[variant], style]}
     >
-      {isLoading && <ActivityIndicator color={colors[contentTone]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[contentTone]} />}
       {!isLoading && icon && <Icon icon={icon} tone={contentTone} isFilled={isIconFilled} />}
       <Text variant={LABEL_VARIANTS[size]} tone={contentTone} align="center" style={styles.label}>
         {label}
