@@ -45,7 +45,8 @@ async def get_db_session(resources: AppResources) -> AsyncIterator[Session]:
         db_session = open_db_session(resources.engine)
         try:
             yield db_session
-            await run_in_threadpool(db_session.commit)
+            if db_session.in_transaction():
+                await run_in_threadpool(db_session.commit)
         except BaseException:
             with CancelScope(shield=True):
                 await run_in_threadpool(db_session.close)

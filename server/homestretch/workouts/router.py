@@ -68,6 +68,8 @@ def get_workout_samples(
     session_id: UUID, request: Request, db_session: DbSession, user: CurrentUser
 ) -> Response:
     data = service.get_compressed_samples(db_session, user.id, session_id)
+    # Saves `get_db_session` a thread switch, which is a tenth of this short request.
+    db_session.commit()
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
         return Response(data, headers=headers, media_type="application/json")
