@@ -57,7 +57,13 @@ test('Weigh in', async ({ page, phone }) => {
   const member = await createMember();
   const measuredAt = new Date(Date.now() - 2 * 86_400_000).toISOString();
   await member.api.post('/body-records', {
-    body: createBodyRecord({ measuredAt, weightKg: 80.4, bodyFatPct: 22.3 }),
+    body: createBodyRecord({
+      measuredAt,
+      weightKg: 80.4,
+      bodyFatPct: 22.3,
+      muscleKg: 33.6,
+      bmi: 26.3,
+    }),
   });
   await phone.launch({ member });
   await pairDevice(page, 'scale');

@@ -43,6 +43,8 @@ export function SegmentedControl<Value extends string | number>({
             variant="control"
             tone={index === selectedIndex ? 'text' : 'textSecondary'}
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {option.label}
           </Text>

@@ -7,6 +7,7 @@ import { RowGroupItem } from '@/components/RowGroup';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { useAccount, useProfile } from '@/features/account/AccountContext';
+import { useIsCompact } from '@/features/live/useIsCompact';
 import { useCurrentTime } from '@/services/useCurrentTime';
 
 import { BoardPlaceholder } from './BoardPlaceholder';
@@ -41,6 +42,7 @@ export function BoardsScreen(): ReactElement {
   const { api, queryClient } = useAccount();
   const { distanceUnit } = useProfile();
   const nowMs = useCurrentTime();
+  const isCompact = useIsCompact();
   const [category, setCategory] = useState<Category>('distance');
 
   const classesQuery = useQuery(createClassBoardsQuery(api));
@@ -55,7 +57,9 @@ export function BoardsScreen(): ReactElement {
 
   const board = boardQuery.data;
   const entries = board?.entries ?? [];
-  const rows = entries.slice(PODIUM_SIZE);
+  // A short window has no room for both the class picker and the podium.
+  const hasPodium = entries.length > 0 && !(isCompact && selection);
+  const rows = hasPodium ? entries.slice(PODIUM_SIZE) : entries;
   const hasOwnRankBar = board && (entries.length > 0 || board.ownEntry.value > 0);
   const formatValue = createValueFormatter(board?.unit ?? 'm', distanceUnit);
 
@@ -83,7 +87,7 @@ export function BoardsScreen(): ReactElement {
               {describePeriod(board, selection?.isSeason ?? false, nowMs)}
             </Text>
           )}
-          {entries.length > 0 && <Podium entries={entries} formatValue={formatValue} />}
+          {hasPodium && <Podium entries={entries} formatValue={formatValue} />}
         </>
       }
       items={rows}

@@ -21,7 +21,7 @@ export function CastDeviceList(props: CastDeviceListProps): ReactElement {
   const { devices, connectingDevice, onSelect } = props;
   const { colors, sizes } = useTheme();
   const badge = <IconBadge icon={Tv} />;
-  const spinner = <ActivityIndicator color={colors.accent} />;
+  const spinner = <ActivityIndicator aria-hidden color={colors.accent} />;
 
   if (connectingDevice) {
     return (

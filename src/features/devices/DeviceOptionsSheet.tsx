@@ -45,7 +45,7 @@ export function DeviceOptionsSheet({ device, onClose }: DeviceOptionsSheetProps)
       iconTone: kind,
     },
     rename: { title: 'Rename device' },
-    kind: { title: 'What is this machine?', message: 'This decides which workouts it’s used for.' },
+    kind: { title: 'What is this machine?', message: 'This sets which workouts use it.' },
     forget: {
       title: `Forget ${name}?`,
       message: 'Your history stays, and you can pair this device again at any time.',

@@ -68,7 +68,7 @@ export function ScanResultRow({
     return <ListRow {...row} subtitle="Paired" trailing={<Icon icon={Check} tone="success" />} />;
   }
   if (status === 'pairing') {
-    const spinner = <ActivityIndicator color={colors.accent} />;
+    const spinner = <ActivityIndicator aria-hidden color={colors.accent} />;
     return <ListRow {...row} subtitle="Pairing…" trailing={spinner} />;
   }
   const failure = status && (
