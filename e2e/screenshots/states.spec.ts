@@ -8,7 +8,7 @@ import { captureScreen } from './captureScreen';
 import { holdRequests } from './holdRequests';
 
 const LOADED_SCREENS = [
-  { name: 'home', url: '/', pathGlob: '/sessions**', failedText: 'haven’t loaded yet' },
+  { name: 'home', url: '/', pathGlob: '/sessions**', failedText: 'hasn’t loaded yet' },
   { name: 'classes', url: '/train', pathGlob: '/classes' },
   { name: 'class', url: `/classes/${randomUUID()}`, pathGlob: '/classes' },
   { name: 'plans', url: '/train?section=plans', pathGlob: '/plans' },

@@ -56,7 +56,7 @@ export function HomeScreen(): ReactElement {
       {!isRestored && error !== null && (
         <Banner
           variant="offline"
-          message="Your earlier workouts haven’t loaded yet."
+          message="Your history hasn’t loaded yet."
           action={{ label: 'Retry', onPress: () => void refresh() }}
         />
       )}
