@@ -8,7 +8,6 @@ import { formatClock } from '@/units/quantities';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-
 import type { DevServices } from '../createDevServices';
 import { PanelButton, PanelSection, PanelText } from './controls';
 

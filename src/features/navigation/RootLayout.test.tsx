@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { createSamples, createWorkout } from '../../../test/factories';
@@ -8,7 +8,7 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 
 async function expireSignIn({ services }) {
   services.server.users.revokeTokens();
-  services.appState.setForeground(true);
+  act(() => services.appState.setForeground(true));
   await advanceTime(0);
 }
 
@@ -21,17 +21,14 @@ describe('launch', () => {
     return { services, restoreReads };
   }
 
-  test.each([/activeUser/, /\/profile$/, /recording/])(
-    'a failed read of %s is shown',
-    async (keyPattern) => {
-      await launchWithFailingReads(keyPattern);
+  test.each([/activeUser/, /\/profile$/])('a failed read of %s is shown', async (keyPattern) => {
+    await launchWithFailingReads(keyPattern);
 
-      expect(screen.getByText('Homestretch couldn’t open')).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText('Homestretch couldn’t open')).toBeOnTheScreen();
+  });
 
   test('trying again opens Home once the storage is readable', async () => {
-    const { restoreReads } = await launchWithFailingReads(/recording/);
+    const { restoreReads } = await launchWithFailingReads(/\/profile$/);
 
     restoreReads();
     await pressControl('Try again');
@@ -49,11 +46,14 @@ describe('launch', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
-  test('an unreadable cache does not stop the launch', async () => {
-    await launchWithFailingReads(/queries/);
+  test.each([/queries/, /recording/])(
+    'a failed read of %s does not stop the launch',
+    async (keyPattern) => {
+      await launchWithFailingReads(keyPattern);
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
-  });
+      expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    },
+  );
 
   test('a full disk does not stop the launch', async () => {
     await renderApp({
