@@ -1,7 +1,8 @@
-import { App } from '@/App';
-import { type AppRuntime, startRuntime } from '@/AppRuntime';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/App';
+import { type AppRuntime, startRuntime } from '@/AppRuntime';
 
 import { createDevServices, type DevServices } from './createDevServices';
 import { SimulatorPanel } from './panel/SimulatorPanel';

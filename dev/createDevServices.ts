@@ -1,11 +1,12 @@
-import { createCuePlayer } from '@/native/cuePlayer';
-import { systemAppState } from '@/services/appState';
-import type { Services } from '@/services/services';
-import { systemSocketConnector } from '@/services/sockets';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+
+import { createCuePlayer } from '@/native/cuePlayer';
+import { systemAppState } from '@/services/appState';
+import type { Services } from '@/services/services';
+import { systemSocketConnector } from '@/services/sockets';
 
 import { DEV_SETTINGS_KEY, type DevSettings } from './devSettings';
 import { FakeOrientation } from '../test/FakeOrientation';

@@ -1,5 +1,6 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+
+import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { ClassItem, Manual, Plan } from '@/api/types';
 

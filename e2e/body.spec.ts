@@ -1,7 +1,7 @@
-import { createBodyRecord } from '../test/bodyFactories';
 import { pairDevice, stepOnScale } from './devices';
 import { expect, test } from './fixtures';
 import { createMember, type Phone } from './Phone';
+import { createBodyRecord } from '../test/bodyFactories';
 
 async function openBody(phone: Phone) {
   await phone.openTab('Progress');

@@ -1,6 +1,7 @@
-import { millisecondsInWeek } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+
+import { millisecondsInWeek } from 'date-fns/constants';
 
 import type { Profile, WorkoutSession } from '@/api/types';
 

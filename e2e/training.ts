@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
 
 import type { WorkoutSession } from '@/api/types';
 import { addDays, getTrainingDate } from '@/features/plans/trainingDate';

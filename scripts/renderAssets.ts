@@ -1,6 +1,7 @@
-import { chromium } from '@playwright/test';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
+import { chromium } from '@playwright/test';
 
 import { findChromium } from './findChromium';
 

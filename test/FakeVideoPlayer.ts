@@ -1,5 +1,6 @@
-import type { VideoPlayerStatus } from 'expo-video';
 import { EventEmitter } from 'node:events';
+
+import type { VideoPlayerStatus } from 'expo-video';
 
 /** The part of expo-video's player that the app uses. Its position moves only by seeking. */
 export class FakeVideoPlayer {

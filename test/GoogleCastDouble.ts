@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+
 import type { EmitterSubscription } from 'react-native';
 import type {
   CastChannel,

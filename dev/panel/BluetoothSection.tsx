@@ -1,7 +1,8 @@
+import { useState, type ReactElement } from 'react';
+
 import type { BluetoothDeviceKind } from '@/bluetooth/classifyDevice';
 import type { BluetoothState } from '@/services/bluetoothCentral';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
-import { useState, type ReactElement } from 'react';
 
 import type { DevServices } from '../createDevServices';
 import { PanelButton, PanelSection } from './controls';

@@ -1,6 +1,7 @@
-import { formatClock } from '@/units/quantities';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+
+import { formatClock } from '@/units/quantities';
 
 import { FAKE_CAST_DEVICES } from '../../test/FakeCastGateway';
 import type { DevServices } from '../createDevServices';

@@ -1,3 +1,6 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
 import {
   getActiveDurationMs,
   HEALTH_DATA_TYPES,
@@ -5,8 +8,6 @@ import {
   type HealthWorkout,
 } from '@/services/healthStore';
 import { formatClock } from '@/units/quantities';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import type { DevServices } from '../createDevServices';
 import { PanelButton, PanelSection, PanelText } from './controls';

@@ -1,6 +1,7 @@
-import { formatMinuteOfDay } from '@/features/notifications/reminderTimes';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+
+import { formatMinuteOfDay } from '@/features/notifications/reminderTimes';
 
 import type { DevServices } from '../createDevServices';
 import { PanelButton, PanelSection, PanelText } from './controls';

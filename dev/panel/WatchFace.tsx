@@ -1,7 +1,8 @@
-import type { WatchCommand, WatchReply, WatchWorkout } from '@/features/watch/protocol';
-import { colorsByScheme } from '@/theme/colors';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+
+import type { WatchCommand, WatchReply, WatchWorkout } from '@/features/watch/protocol';
+import { colorsByScheme } from '@/theme/colors';
 
 import { PanelButton, PanelText } from './controls';
 

@@ -1,6 +1,7 @@
-import type { WatchStatus } from '@/services/watchGateway';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+
+import type { WatchStatus } from '@/services/watchGateway';
 
 import type { DevServices } from '../createDevServices';
 import { PanelButton, PanelSection } from './controls';

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { ServiceUuid } from '@/bluetooth/uuids';
 import type {
   BluetoothCentral,
@@ -9,7 +11,6 @@ import type {
   SystemSettingsPage,
 } from '@/services/bluetoothCentral';
 import type { Cancel, Clock } from '@/services/clock';
-import { createStore } from 'zustand/vanilla';
 
 import { SimulatedBike } from './SimulatedBike';
 import { SimulatedDumbbell } from './SimulatedDumbbell';

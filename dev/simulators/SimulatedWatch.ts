@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import {
   PROTOCOL_VERSION,
   type WatchCommand,
@@ -6,7 +8,6 @@ import {
 } from '@/features/watch/protocol';
 import type { Cancel, Clock } from '@/services/clock';
 import type { WatchGateway, WatchRequestHandler, WatchStatus } from '@/services/watchGateway';
-import { createStore } from 'zustand/vanilla';
 
 const SYNC_INTERVAL_MS = 1000;
 

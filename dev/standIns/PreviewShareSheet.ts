@@ -1,7 +1,8 @@
-import type { SharedDownload, SharedFile, ShareSheet } from '@/services/share';
-import type { Snackbar } from '@/services/snackbar';
 import axios from 'axios';
 import { Platform } from 'react-native';
+
+import type { SharedDownload, SharedFile, ShareSheet } from '@/services/share';
+import type { Snackbar } from '@/services/snackbar';
 
 /** Shows what would be shared; a browser also downloads the file. */
 export class PreviewShareSheet implements ShareSheet {

@@ -1,6 +1,7 @@
-import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
+import { AndroidConfig } from 'expo/config-plugins';
 
 import { listAndroidPermissions, readAndroidManifest, readInfoPlist } from './generatedProjects';
 

@@ -1,7 +1,8 @@
-import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+
+import { AndroidConfig } from 'expo/config-plugins';
 
 import {
   listAndroidPermissions,

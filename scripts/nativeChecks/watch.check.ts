@@ -1,8 +1,9 @@
-import { IOSConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+
+import { IOSConfig } from 'expo/config-plugins';
 
 import { readInfoPlist, readPlist } from './generatedProjects';
 

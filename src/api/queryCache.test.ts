@@ -1,7 +1,7 @@
 import { JsonStorage } from '@/storage/JsonStorage';
 
-import { MemoryStorage } from '../../test/MemoryStorage';
 import { CACHED_OFFLINE, QueryCache } from './queryCache';
+import { MemoryStorage } from '../../test/MemoryStorage';
 
 const CLASSES_QUERY = { queryKey: ['classes'], queryFn: () => ['First Ride'], ...CACHED_OFFLINE };
 

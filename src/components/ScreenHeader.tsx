@@ -48,7 +48,12 @@ export function CollapsedTitleBar({ title }: { title?: string }): ReactElement {
   );
 }
 
-export function NavigationBar({ title, backButton, onBack, action }: ScreenHeaderProps): ReactElement {
+export function NavigationBar({
+  title,
+  backButton,
+  onBack,
+  action,
+}: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const goBack = useGoBack();
   return (
@@ -76,7 +81,9 @@ export function ScreenTitle({
     <Row>
       <Column gap="xxs" flex={1}>
         {eyebrow && <Text variant="label">{eyebrow}</Text>}
-        <Text variant="title" numberOfLines={MAX_TITLE_LINE_COUNT}>{title}</Text>
+        <Text variant="title" numberOfLines={MAX_TITLE_LINE_COUNT}>
+          {title}
+        </Text>
         {subtitle && (
           <Text tone="textSecondary" style={{ paddingVertical: spacing.xs }}>
             {subtitle}

@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -86,17 +94,19 @@ export function Sheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
           >
-            {icon && (<View style={styles.noticeHeader}>
-              {height > width && <IconBadge icon={icon} tone={iconTone} size="large" />}
-              <Text variant="heading" align="center">
-                {title}
-              </Text>
-              {message && (
-                <Text tone="textSecondary" align="center">
-                  {message}
+            {icon && (
+              <View style={styles.noticeHeader}>
+                {height > width && <IconBadge icon={icon} tone={iconTone} size="large" />}
+                <Text variant="heading" align="center">
+                  {title}
                 </Text>
-              )}
-            </View>)}
+                {message && (
+                  <Text tone="textSecondary" align="center">
+                    {message}
+                  </Text>
+                )}
+              </View>
+            )}
             <CardSurfaceContext value>{children}</CardSurfaceContext>
           </ScrollView>
         </Animated.View>
@@ -123,5 +133,10 @@ const useStyles = createStyleHook(({ colors, radii, sizes }) => ({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   taskHeader: { padding: spacing.xl, paddingBottom: spacing.md },
-  noticeHeader: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  noticeHeader: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.sm,
+  },
 }));

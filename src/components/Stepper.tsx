@@ -41,7 +41,13 @@ export function Stepper({
         disabled={!canDecrease}
         onPress={onDecrease}
       />
-      <Metric label={label} value={value} size={size === 'large' ? 'large' : 'medium'} align="center" style={styles.value} />
+      <Metric
+        label={label}
+        value={value}
+        size={size === 'large' ? 'large' : 'medium'}
+        align="center"
+        style={styles.value}
+      />
       <IconButton
         icon={Plus}
         label={`Increase ${name}`}

@@ -1,6 +1,6 @@
-import { MemoryStorage } from '../../test/MemoryStorage';
 import { JsonStorage } from './JsonStorage';
 import { Timeline } from './Timeline';
+import { MemoryStorage } from '../../test/MemoryStorage';
 
 const DAY_MS = 86_400_000;
 

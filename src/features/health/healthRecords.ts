@@ -11,8 +11,8 @@ import type {
   SeriesPoint,
   TimeInterval,
 } from '@/services/healthStore';
-import { getUtcOffsetMin } from '@/units/utcOffset';
 import { isInRange } from '@/units/numbers';
+import { getUtcOffsetMin } from '@/units/utcOffset';
 
 /** One hour at full resolution. It keeps a Health Connect series far below 1 MB per record. */
 export const MAX_SERIES_POINT_COUNT = 3600;

@@ -32,7 +32,9 @@ export function UnitsScreen(): ReactElement {
         value={profile.weightUnit}
         onChange={(weightUnit) => saveUnits({ weightUnit })}
       />
-      {profile.weightUnit === 'st' && <Text variant="caption">Dumbbell loads show in kilograms.</Text>}
+      {profile.weightUnit === 'st' && (
+        <Text variant="caption">Dumbbell loads show in kilograms.</Text>
+      )}
       <SectionHeading title="Distance" />
       <SegmentedControl
         label="Distance unit"

@@ -1,5 +1,6 @@
-import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
 
 import { parseRequest } from './protocol';
 import { createTestServices } from '../../../test/createTestServices';
