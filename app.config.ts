@@ -3,6 +3,16 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.homestretch';
 /** Without it, TVs run Google's default receiver, which only plays video. */
 const castReceiverAppId = process.env.CAST_RECEIVER_APP_ID?.trim().toUpperCase() || undefined;
+/** What the server stores about a member, as suffixes of Apple's `NSPrivacyCollectedDataType`. */
+const COLLECTED_DATA_TYPES = [
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'DeviceID',
+  'Health',
+  'Fitness',
+  'OtherDataTypes',
+];
 
 const config: ExpoConfig = {
   name: 'Homestretch',
@@ -22,6 +32,16 @@ const config: ExpoConfig = {
       UIBackgroundModes: ['audio'],
       NSLocalNetworkUsageDescription:
         'Homestretch looks for your TV on your Wi-Fi, so you can follow your workout on it.',
+    },
+    // Without this, `pod install` writes a manifest which declares that no data is collected.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
     },
     config: { usesNonExemptEncryption: false },
   },

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { listAndroidPermissions, readGradleProperty, readInfoPlist } from './generatedProjects';
+import {
+  listAndroidPermissions,
+  readGradleProperty,
+  readInfoPlist,
+  readPlist,
+} from './generatedProjects';
 
 void test('Android storage is not capped at 6 MB', () => {
   assert.equal(readGradleProperty('AsyncStorage_db_size_in_MB'), '512');
@@ -20,4 +25,12 @@ void test('iOS declares no Face ID or microphone use', () => {
     Object.keys(readInfoPlist()).filter((key) => /FaceID|Microphone/.test(key)),
     [],
   );
+});
+
+void test('the iOS privacy manifest declares health and fitness data', () => {
+  const manifest = readPlist('ios/Homestretch/PrivacyInfo.xcprivacy');
+  const entries = manifest.NSPrivacyCollectedDataTypes as { NSPrivacyCollectedDataType: string }[];
+  const dataTypes = entries.map((entry) => entry.NSPrivacyCollectedDataType);
+  assert.ok(dataTypes.includes('NSPrivacyCollectedDataTypeHealth'));
+  assert.ok(dataTypes.includes('NSPrivacyCollectedDataTypeFitness'));
 });
