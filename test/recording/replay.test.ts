@@ -46,6 +46,7 @@ it('reports only totals that differ by more than 3%', () => {
 it.each([
   [null, /must be an array of packets/],
   [[{ id: 'a', characteristic: '2AD2', hex: '44z' }], /hex must hold whole hexadecimal bytes/],
+  [[{ id: 'a', ...BIKE_PACKET, characteristic: '0x2AD2' }], /characteristic must be a UUID/],
   [{ packets: [BIKE_PACKET] }, /offsetMs must be a number/],
 ])('rejects the malformed capture %j', (capture, expectedMessage) => {
   expect(() => replayCapture(capture)).toThrow(expectedMessage);
