@@ -1,25 +1,17 @@
 """Each request runs in its own thread and its own PostgreSQL transaction."""
 
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
-from threading import Barrier
 
 from tests.factories import build_profile, build_workout
 from tests.leaderboard_support import WEEK_START, get_own_value, list_ranking, upload_workout
+from tests.support import run_concurrently
 
 TRIAL_COUNT = 8
 
 
 def send_concurrently(*requests):
-    barrier = Barrier(len(requests))
-
-    def send(request):
-        barrier.wait()
-        return request().status_code
-
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return list(executor.map(send, requests))
+    return [response.status_code for response in run_concurrently(*requests)]
 
 
 def prepare_upload(member, hour, distance_m):

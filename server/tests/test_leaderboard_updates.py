@@ -165,13 +165,9 @@ def test_resubscribes_after_losing_the_redis_connection(
     assert receive_message(websocket) == WEEKLY_BOARDS_CHANGED
 
 
-def test_an_upload_is_ranked_while_redis_is_down(create_instance, member):
-    # A bound socket that does not listen refuses every connection.
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        app = create_instance(redis_url=f"redis://127.0.0.1:{closed_socket.getsockname()[1]}")
-        with TestClient(app) as client:
-            upload_workout(Member(client, member.id, member.email, member.token))
+def test_an_upload_is_ranked_while_redis_is_down(create_instance, member, closed_port):
+    with TestClient(create_instance(redis_url=f"redis://127.0.0.1:{closed_port}")) as client:
+        upload_workout(Member(client, member.id, member.email, member.token))
 
     assert get_own_value(member) == 4800
 
