@@ -58,7 +58,6 @@
 
   --radius-small: 14px;
   --radius-medium: 20px;
-  --radius-large: 28px;
   --radius-pill: 999px;
   --touch-target: 44px;
 
