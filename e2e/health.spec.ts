@@ -3,18 +3,10 @@ import { getActiveDurationMs, HEALTH_DATA_TYPES } from '@/services/healthStore';
 import { pairDevice } from './devices';
 import { expect, test } from './fixtures';
 import { listHealthWorkouts, setHealthConditions } from './health';
-import { createMember, type Phone } from './Phone';
-import { endAndSave, startFreeWorkout } from './recording';
+import type { Phone } from './Phone';
+import { endAndSave, launchForWorkout, listWorkouts, startFreeWorkout } from './recording';
 
 const ALL_RETRIES_SEC = 45;
-
-/** Launches an hour in the past, so that fast-forwarded workouts do not lie in the future. */
-async function launchWithBike(phone: Phone) {
-  const member = await createMember();
-  await phone.launch({ member, time: new Date(Date.now() - 3_600_000) });
-  await pairDevice(phone.page, 'bike');
-  return member;
-}
 
 async function recordRide(phone: Phone) {
   await startFreeWorkout(phone, 'bike');
@@ -32,7 +24,7 @@ test('Acceptance 9: after a refused permission, Summary shows sync off and no er
   page,
   phone,
 }) => {
-  await launchWithBike(phone);
+  await launchForWorkout(phone, 'bike');
   await setHealthConditions(page, { refusedTypes: [...HEALTH_DATA_TYPES.workouts] });
   await recordRide(phone);
   await phone.pressButton('Connect Apple Health');
@@ -49,7 +41,7 @@ test('a granted ride reaches the store with the duration and totals that the ser
   page,
   phone,
 }) => {
-  const member = await launchWithBike(phone);
+  const member = await launchForWorkout(phone, 'bike');
   await pairDevice(page, 'hrm');
   await startFreeWorkout(phone, 'bike');
   await phone.fastForward(40);
@@ -62,7 +54,7 @@ test('a granted ride reaches the store with the duration and totals that the ser
   await expect(page.getByText('Added your workout to Apple Health')).toBeVisible();
   await expect(page.getByText('Saved and backed up')).toBeVisible();
 
-  const [uploaded] = (await member.api.get('/sessions', {})).items;
+  const [uploaded] = await listWorkouts(member);
   const records = await listHealthWorkouts(page);
   expect(records).toMatchObject([
     { id: uploaded.id, distanceM: uploaded.distanceM, activeEnergyKcal: uploaded.kcal },
@@ -80,7 +72,7 @@ test('a later ride syncs by itself, offline, across a locked store and a kill', 
   page,
   phone,
 }) => {
-  await launchWithBike(phone);
+  await launchForWorkout(phone, 'bike');
   await recordAndSyncRide(phone);
   await phone.pressButton('Close');
   await phone.setOnline(false);
@@ -94,7 +86,7 @@ test('a later ride syncs by itself, offline, across a locked store and a kill', 
 });
 
 test('a sync that failed four times is retried by hand', async ({ page, phone }) => {
-  await launchWithBike(phone);
+  await launchForWorkout(phone, 'bike');
   await recordRide(phone);
   await setHealthConditions(page, { failureCount: 4 });
   await phone.pressButton('Connect Apple Health');
@@ -111,7 +103,7 @@ test('deleting a workout removes it from the store, as the simulator panel shows
   page,
   phone,
 }) => {
-  await launchWithBike(phone);
+  await launchForWorkout(phone, 'bike');
   await recordAndSyncRide(phone);
   await phone.pressButton('Simulator');
   await expect(page.getByText(/^Free ride \(bike\): 1:\d\d/)).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import { createMember } from './Phone';
+import { listWorkouts } from './recording';
 import { createSamples, createWorkout } from '../test/factories';
 
 test('a restored workout shows its chart and can be deleted', async ({ page, phone }) => {
@@ -15,5 +16,5 @@ test('a restored workout shows its chart and can be deleted', async ({ page, pho
   await phone.pressButton('Delete');
 
   await expect(page.getByText('No workouts yet')).toBeVisible();
-  await expect.poll(async () => (await member.api.get('/sessions')).items).toEqual([]);
+  await expect.poll(() => listWorkouts(member)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { pairDevice } from './devices';
 import { expect, test } from './fixtures';
 import { createRankedMember, uploadWorkout, waitForStableWeek } from './leaderboards';
 import { Phone } from './Phone';
-import { endAndSave, startFreeWorkout } from './recording';
+import { endAndSave, listWorkouts, startFreeWorkout } from './recording';
 
 // Allows for the wait in waitForStableWeek.
 test.setTimeout(360_000);
@@ -37,15 +37,15 @@ test('Acceptance 7: an offline workout reaches the leaderboard within a minute o
   await phone.openTab('Boards');
   const offlineBanner = page.getByText(/^You’re offline. Last updated/);
   await expect(offlineBanner).toBeVisible();
-  expect((await member.api.get('/sessions', {})).items).toEqual([]);
+  expect(await listWorkouts(member)).toEqual([]);
 
   await phone.setOnline(true);
   const ownRank = page.getByLabel(/^Your rank: \d+, /);
   await expect(ownRank).toBeVisible({ timeout: 60_000 });
-  const { items } = await member.api.get('/sessions', {});
-  expect(items).toHaveLength(1);
+  const workouts = await listWorkouts(member);
+  expect(workouts).toHaveLength(1);
   const [, displayedKm] = /, ([\d.]+) km/.exec(await ownRank.getAttribute('aria-label'));
-  expect(Math.abs(displayedKm * 1000 - items[0].distanceM)).toBeLessThan(6);
+  expect(Math.abs(displayedKm * 1000 - workouts[0].distanceM)).toBeLessThan(6);
   await expect(offlineBanner).toBeHidden();
 });
 
@@ -88,9 +88,13 @@ test('joining from the screen ranks the workouts of the week', async ({ page, ph
 test('another member’s upload and deletion update an open board', async ({ page, phone }) => {
   const otherMember = await createRankedMember();
   const weekStartMs = await waitForStableWeek(otherMember);
-  const socketOpening = page.waitForEvent('websocket', { timeout: 60_000 });
+  // The server reports only the changes that follow its first frame, "subscribed".
+  const subscription = page.waitForEvent('websocket', { timeout: 60_000 }).then(async (socket) => {
+    await socket.waitForEvent('framereceived');
+    return socket;
+  });
   await phone.launch({ url: '/boards' });
-  const socket = await socketOpening;
+  const socket = await subscription;
   await expect(page.getByText(/^This week · Resets/)).toBeVisible();
 
   const changeMessage = socket.waitForEvent('framereceived', ({ payload }) =>

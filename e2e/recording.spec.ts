@@ -1,19 +1,12 @@
-import { dropLink, pairDevice, restoreLink, setBluetoothState } from './devices';
+import { dropLink, restoreLink, setBluetoothState } from './devices';
 import { expect, test } from './fixtures';
-import { createMember } from './Phone';
-import { endAndSave, openFreeMode, startFreeWorkout } from './recording';
-
-/** Launches an hour in the past, so that fast-forwarded workouts do not lie in the future. */
-async function launchWith(phone, equipment) {
-  const member = await createMember();
-  await phone.launch({ member, time: new Date(Date.now() - 3_600_000) });
-  if (equipment) await pairDevice(phone.page, equipment);
-  return member;
-}
-
-async function listWorkouts(member) {
-  return (await member.api.get('/sessions', {})).items;
-}
+import {
+  endAndSave,
+  launchForWorkout,
+  listWorkouts,
+  openFreeMode,
+  startFreeWorkout,
+} from './recording';
 
 async function waitForUpload(member) {
   await expect.poll(() => listWorkouts(member), { timeout: 60_000 }).toHaveLength(1);
@@ -26,7 +19,7 @@ test('Acceptance 3: a 10-minute free ride updates every second and is listed in 
   page,
   phone,
 }) => {
-  const member = await launchWith(phone, 'bike');
+  const member = await launchForWorkout(phone, 'bike');
   await openFreeMode(phone, 'bike');
   await page.getByRole('radio', { name: 'Time' }).click();
   await phone.pressButton('Decrease target');
@@ -68,7 +61,7 @@ test('Acceptance 4: a 40 s disconnection pauses, then offers to end and save', a
   page,
   phone,
 }) => {
-  const member = await launchWith(phone, 'bike');
+  const member = await launchForWorkout(phone, 'bike');
   await startFreeWorkout(phone, 'bike');
   await phone.fastForward(90);
 
@@ -89,7 +82,7 @@ test('a ride resumes by itself after a reconnection, and stores the gap as a pau
   page,
   phone,
 }) => {
-  const member = await launchWith(phone, 'bike');
+  const member = await launchForWorkout(phone, 'bike');
   await startFreeWorkout(phone, 'bike');
   await phone.fastForward(60);
   await dropLink(page, 'bike');
@@ -109,7 +102,7 @@ test('Acceptance 5: ending at 45 s asks for confirmation and saves nothing', asy
   page,
   phone,
 }) => {
-  const member = await launchWith(phone, 'bike');
+  const member = await launchForWorkout(phone, 'bike');
   await startFreeWorkout(phone, 'bike');
   await phone.jump(45);
 
@@ -126,7 +119,7 @@ test('Acceptance 12: with Bluetooth denied, dumbbell reps are entered manually',
   page,
   phone,
 }) => {
-  const member = await launchWith(phone, null);
+  const member = await launchForWorkout(phone);
   await setBluetoothState(page, 'permissionDenied');
   await startFreeWorkout(phone, 'dumbbell');
 
@@ -146,7 +139,7 @@ test('Acceptance 12: with Bluetooth denied, dumbbell reps are entered manually',
 });
 
 test('a workout that ends offline is uploaded on reconnection', async ({ page, phone }) => {
-  const member = await launchWith(phone, 'bike');
+  const member = await launchForWorkout(phone, 'bike');
   await phone.setOnline(false);
   await startFreeWorkout(phone, 'bike');
   await phone.fastForward(70);
@@ -161,7 +154,7 @@ test('a workout that ends offline is uploaded on reconnection', async ({ page, p
 });
 
 test('a ride survives a kill, and the time until it resumes is a pause', async ({ phone }) => {
-  const member = await launchWith(phone, 'bike');
+  const member = await launchForWorkout(phone, 'bike');
   await startFreeWorkout(phone, 'bike');
   await phone.fastForward(70);
 
@@ -178,7 +171,7 @@ test('a ride survives a kill, and the time until it resumes is a pause', async (
 });
 
 test("the browser's Back button cannot leave a workout", async ({ page, phone }) => {
-  await launchWith(phone, 'bike');
+  await launchForWorkout(phone, 'bike');
   await startFreeWorkout(phone, 'bike');
 
   await page.goBack();
@@ -188,7 +181,7 @@ test("the browser's Back button cannot leave a workout", async ({ page, phone })
 });
 
 test('starting with nothing paired leads through pairing to Live', async ({ page, phone }) => {
-  await launchWith(phone, null);
+  await launchForWorkout(phone);
   await openFreeMode(phone, 'bike');
   await phone.pressButton('Start workout');
 
@@ -204,7 +197,7 @@ for (const [equipment, metricLabel] of [
   ['elliptical', /^Step rate: \d+ spm/],
 ]) {
   test(`a workout on the ${equipment} is recorded and uploaded`, async ({ page, phone }) => {
-    const member = await launchWith(phone, equipment);
+    const member = await launchForWorkout(phone, equipment);
     await startFreeWorkout(phone, equipment);
     await phone.fastForward(70);
     await expect(getMetric(page, metricLabel)).toBeVisible();
@@ -218,7 +211,7 @@ for (const [equipment, metricLabel] of [
 }
 
 test('connected dumbbells count a set', async ({ page, phone }) => {
-  const member = await launchWith(phone, 'dumbbell');
+  const member = await launchForWorkout(phone, 'dumbbell');
   await startFreeWorkout(phone, 'dumbbell');
   await phone.fastForward(3);
   await page.evaluate(() => globalThis.devServices.bluetooth.equipment.dumbbell.liftReps(8));

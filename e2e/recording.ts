@@ -1,9 +1,22 @@
 import { expect } from '@playwright/test';
 
-import type { Equipment } from '@/api/types';
+import type { Equipment, WorkoutSession } from '@/api/types';
 import { DEVICE_KIND_NAMES } from '@/units/equipment';
 
-import type { Phone } from './Phone';
+import { pairDevice } from './devices';
+import { createMember, type Member, type Phone } from './Phone';
+
+/** Launches an hour in the past, so that fast-forwarded workouts do not lie in the future. */
+export async function launchForWorkout(phone: Phone, pairedEquipment?: Equipment): Promise<Member> {
+  const member = await createMember();
+  await phone.launch({ member, time: new Date(Date.now() - 3_600_000) });
+  if (pairedEquipment) await pairDevice(phone.page, pairedEquipment);
+  return member;
+}
+
+export async function listWorkouts({ api }: Member): Promise<WorkoutSession[]> {
+  return (await api.get('/sessions')).items;
+}
 
 export async function openFreeMode(phone: Phone, equipment: Equipment): Promise<void> {
   await phone.openTab('Train');

@@ -1,7 +1,7 @@
 import { pairDevice } from './devices';
 import { expect, test } from './fixtures';
 import { createMember } from './Phone';
-import { endAndSave } from './recording';
+import { endAndSave, listWorkouts } from './recording';
 import { getPastMorning, openTrainSection, startClass } from './training';
 
 test('Acceptance 8: the day after joining a plan, Home recommends day 1, which is then done', async ({
@@ -57,7 +57,7 @@ test('a whole class with a video is ridden offline, and uploads later', async ({
   await phone.setOnline(true);
 
   await expect
-    .poll(async () => (await member.api.get('/sessions')).items)
+    .poll(() => listWorkouts(member))
     .toMatchObject([{ title: 'Power Intervals', source: 'class', classId: expect.any(String) }]);
 });
 

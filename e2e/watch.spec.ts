@@ -1,19 +1,14 @@
 import { pairDevice } from './devices';
 import { expect, test } from './fixtures';
-import { createMember } from './Phone';
-import { endAndSave, startFreeWorkout } from './recording';
+import { endAndSave, launchForWorkout, listWorkouts, startFreeWorkout } from './recording';
 import { getWatchFace, pressWatchButton, setWatchStatus, togglePanel } from './watch';
 
-/** Launches an hour in the past, so that fast-forwarded workouts do not lie in the future. */
 async function launchWithWatchAndBike(phone) {
-  const member = await createMember();
-  await phone.launch({ member, time: new Date(Date.now() - 3_600_000) });
+  const member = await launchForWorkout(phone);
   await setWatchStatus(phone.page, 'connected');
   await pairDevice(phone.page, 'bike');
   return member;
 }
-
-const listWorkouts = async (member) => (await member.api.get('/sessions', {})).items;
 
 test('The watch starts a ride and supplies its heart rate', async ({ page, phone }) => {
   const member = await launchWithWatchAndBike(phone);
