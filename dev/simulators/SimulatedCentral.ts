@@ -38,8 +38,6 @@ export class SimulatedCentral implements BluetoothCentral {
   readonly equipment: SimulatedEquipment;
   readonly peripherals: SimulatedPeripheral[];
   readonly openedSettingsPages: SystemSettingsPage[] = [];
-  /** The state that follows the permission prompt. */
-  permissionResult: BluetoothState = 'on';
   scanFailure: ScanFailure | null = null;
   scanStartCount = 0;
 
@@ -81,7 +79,7 @@ export class SimulatedCentral implements BluetoothCentral {
   }
 
   async requestPermission(): Promise<void> {
-    if (this.getState() === 'permissionNotRequested') this.setState(this.permissionResult);
+    if (this.getState() === 'permissionNotRequested') this.setState('on');
   }
 
   async openSettings(page: SystemSettingsPage): Promise<void> {
