@@ -16,8 +16,12 @@ export function JoinButton({ plan }: { plan: Plan }): ReactElement {
   const { snackbar } = useServices();
   const reportSave = useSaveReporter();
   const enrollment = useStore(enrollments.store, ({ progress }) => progress?.enrollment);
+  const isConfirmedEmpty = useStore(enrollments.store, (state) => state.isConfirmedEmpty);
   const [isConfirming, setIsConfirming] = useState(false);
   const isRepeat = enrollment?.planId === plan.id && enrollment.state === 'completed';
+  const isSwitch = enrollment?.state === 'active';
+  // On a new phone, the server may hold an active enrollment that is not restored yet.
+  const needsConfirmation = isSwitch || (!enrollment && !isConfirmedEmpty);
 
   function joinPlan(): void {
     setIsConfirming(false);
@@ -35,14 +39,18 @@ export function JoinButton({ plan }: { plan: Plan }): ReactElement {
       )}
       <Button
         label={isRepeat ? 'Join again' : 'Join'}
-        onPress={enrollment?.state === 'active' ? () => setIsConfirming(true) : joinPlan}
+        onPress={needsConfirmation ? () => setIsConfirming(true) : joinPlan}
       />
       <ConfirmSheet
         visible={isConfirming}
         icon={Repeat}
-        title={`Switch to ${plan.title}?`}
-        message={`You’ll leave ${enrollment?.planTitle}. Your workouts stay in History.`}
-        confirmLabel="Switch plan"
+        title={isSwitch ? `Switch to ${plan.title}?` : `Join ${plan.title}?`}
+        message={
+          isSwitch
+            ? `You’ll leave ${enrollment.planTitle}. Your workouts stay in History.`
+            : 'We haven’t been able to check whether you already follow a plan. If you do, you’ll leave it. Your workouts stay in History.'
+        }
+        confirmLabel={isSwitch ? 'Switch plan' : 'Join anyway'}
         onConfirm={joinPlan}
         onCancel={() => setIsConfirming(false)}
       />

@@ -26,11 +26,16 @@ interface EnrollmentDependencies {
 interface EnrollmentStoreState {
   /** Null until the member joins a plan. Its `state` is derived; see `deriveState`. */
   progress: PlanProgress | null;
+  /** True once the server has reported no enrollments. Until then, a null `progress` is unknown. */
+  isConfirmedEmpty: boolean;
 }
 
 /** The member's latest enrollment. A change on this phone wins until the server has accepted it. */
 export class EnrollmentRepository {
-  readonly store = createStore<EnrollmentStoreState>(() => ({ progress: null }));
+  readonly store = createStore<EnrollmentStoreState>(() => ({
+    progress: null,
+    isConfirmedEmpty: false,
+  }));
   private readonly index: LinkedWorkoutIndex;
   private readonly uploads: UploadChannel<EnrollmentUpload>;
   private readonly runExclusively = pLimit(1);
@@ -83,6 +88,7 @@ export class EnrollmentRepository {
     const enrollmentBefore = this.enrollment;
     const enrollments = await this.dependencies.api.get('/enrollments');
     const latest = enrollments.find(({ state }) => state === 'active') ?? enrollments[0];
+    this.store.setState({ isConfirmedEmpty: !latest });
     if (!latest || this.isDisposed) return;
     // `doneDays` is derived from this phone's workouts, which include those not yet uploaded.
     const { doneDays, ...enrollment } = latest;

@@ -37,6 +37,20 @@ test('joining a second plan asks first', async () => {
   expect(account.enrollments.store.getState().progress?.enrollment.planId).toBe('second');
 });
 
+test('joining before the enrollments are restored asks first', async () => {
+  const services = createTestServices();
+  services.server.training.plans.push(createPlan({ id: 'second', title: 'Next Steps' }));
+  services.server.getFault = (request) =>
+    request.startsWith('GET /enrollments') ? 'timeout' : undefined;
+  const { account } = await renderJoinedPlan({ services, dayNumber: 1, url: '/plans/second' });
+
+  await pressControl('Join');
+  expect(account.enrollments.store.getState().progress).toBeNull();
+  await pressControl('Join anyway');
+
+  expect(account.enrollments.store.getState().progress?.enrollment.planId).toBe('second');
+});
+
 test('the calendar names the status of each day', async () => {
   await renderJoinedPlan({ dayNumber: 4, doneDays: [2], url: PLAN_URL });
 
