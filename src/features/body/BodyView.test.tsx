@@ -118,6 +118,20 @@ describe('manual entry', () => {
     expect(serverLog.list()[0].measuredAt).toMatch(/^2027-01-10/);
   });
 
+  test('a weight that is changed after a partial save replaces the uploaded one', async () => {
+    const { account, serverLog } = await renderBody([]);
+    jest.spyOn(account.bodyRecords, 'put').mockRejectedValueOnce(new Error('Storage is full'));
+    await enterWeight('72');
+    await pressControl('Save');
+    expect(serverLog.list()).toMatchObject([{ weightKg: 72 }]);
+
+    await enterText('Weight', '73');
+    await pressControl('Save');
+
+    expect(serverLog.list()).toMatchObject([{ weightKg: 73 }]);
+    expect(account.bodyRecords.store.getState().items).toMatchObject([{ weightKg: 73 }]);
+  });
+
   test('a weight out of range is explained', async () => {
     await renderBody([]);
 

@@ -8,14 +8,14 @@ import { PickerField } from '@/components/PickerField';
 import { Screen } from '@/components/Screen';
 import type { Option } from '@/components/SegmentedControl';
 import { useGoBack } from '@/components/useGoBack';
-import { useAccount, useProfile } from '@/features/account/AccountContext';
+import { useProfile } from '@/features/account/AccountContext';
 import { useServices } from '@/services/ServicesContext';
 import { useCurrentTime } from '@/services/useCurrentTime';
 import { formatRelativeDay } from '@/units/dates';
 import { parseWeightKg } from '@/units/parsing';
 
-import { buildBodyRecord } from './bodyRecords';
 import { getDayStartMs, MAX_RANGE_DAYS } from './trend';
+import { useSaveManualWeight } from './useSaveManualWeight';
 import { type WeightDraft, WeightFields } from './WeightFields';
 
 /** The days that the longest trend shows, as the number of days before today. */
@@ -27,12 +27,11 @@ function listDayOptions(todayMs: number): Option<number>[] {
 }
 
 export function WeightEntryScreen(): ReactElement {
-  const { clock, generateId } = useServices();
-  const { bodyRecords } = useAccount();
+  const { clock } = useServices();
+  const saveManualWeight = useSaveManualWeight();
   const { heightCm, weightUnit } = useProfile();
   const goBack = useGoBack();
   const todayMs = getDayStartMs(useCurrentTime());
-  const [recordId] = useState(generateId);
   const [draft, setDraft] = useState<WeightDraft>({ unit: weightUnit, text: '', poundsText: '' });
   const [daysAgo, setDaysAgo] = useState(0);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -41,9 +40,7 @@ export function WeightEntryScreen(): ReactElement {
   const saving = useMutation({
     mutationFn: (weightKg: number) => {
       const measuredAtMs = subDays(clock.getTimeMs(), daysAgo).getTime();
-      return bodyRecords.add(
-        buildBodyRecord({ id: recordId, source: 'manual', weightKg, heightCm, measuredAtMs }),
-      );
+      return saveManualWeight({ weightKg, heightCm, measuredAtMs });
     },
     onSuccess: goBack,
   });

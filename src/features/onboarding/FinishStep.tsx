@@ -9,7 +9,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAccount } from '@/features/account/AccountContext';
-import { buildBodyRecord } from '@/features/body/bodyRecords';
+import { useSaveManualWeight } from '@/features/body/useSaveManualWeight';
 import { type WeightDraft, WeightFields } from '@/features/body/WeightFields';
 import { useServices } from '@/services/ServicesContext';
 import { parseWeightKg } from '@/units/parsing';
@@ -19,10 +19,10 @@ import { StepScreen } from './StepScreen';
 
 export function FinishStep(): ReactElement {
   const account = useAccount();
-  const { clock, generateId } = useServices();
+  const { clock } = useServices();
+  const saveManualWeight = useSaveManualWeight();
   const { draft, profile, onChange } = useOnboardingForm();
   const [status, setStatus] = useState<'idle' | 'invalid' | 'saving' | 'failed'>('idle');
-  const [recordIdentity] = useState(() => ({ id: generateId(), measuredAtMs: clock.getTimeMs() }));
   const [weightDraft, setWeightDraft] = useState<WeightDraft>({
     unit: draft.weightUnit,
     text: '',
@@ -33,12 +33,10 @@ export function FinishStep(): ReactElement {
 
   // The profile is saved last, because the root layout then replaces Onboarding with Home.
   async function saveAnswers(completeProfile: Profile): Promise<void> {
-    if (weight?.value) {
-      const { heightCm } = completeProfile;
-      await account.bodyRecords.add(
-        buildBodyRecord({ ...recordIdentity, source: 'manual', weightKg: weight.value, heightCm }),
-      );
-    }
+    const { heightCm } = completeProfile;
+    await saveManualWeight(
+      weight?.value ? { weightKg: weight.value, heightCm, measuredAtMs: clock.getTimeMs() } : null,
+    );
     await account.profile.save(completeProfile);
   }
 

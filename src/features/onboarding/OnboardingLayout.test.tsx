@@ -95,6 +95,28 @@ test('a failed save is shown', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/weren’t saved/);
 });
 
+test.each([
+  { retryText: '73', expectedRecords: [{ weightKg: 73 }] },
+  { retryText: '', expectedRecords: [] },
+])(
+  'a retry with the weight "$retryText" replaces the uploaded one',
+  async ({ retryText, expectedRecords }) => {
+    const { account, services, userId } = await renderApp({ profile: null });
+    const serverLog = services.server.bodyRecords.getForUser(userId);
+    jest.spyOn(account.profile, 'save').mockRejectedValueOnce(new Error('Storage is full'));
+    await completeRequiredSteps();
+    await pressControl('Kilograms', 'radio');
+    await enterText('Current weight', '72');
+    await pressControl('Start training');
+    expect(serverLog.list()).toMatchObject([{ weightKg: 72 }]);
+
+    await enterText('Current weight', retryText);
+    await pressControl('Start training');
+
+    expect(serverLog.list()).toMatchObject(expectedRecords);
+  },
+);
+
 test('pounds left behind by a switch of unit do not block the last step', async () => {
   await renderApp({ profile: null });
   await completeRequiredSteps();
