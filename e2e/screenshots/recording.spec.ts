@@ -1,7 +1,7 @@
 import { dropLink, pairDevice, setBluetoothState } from '../devices';
 import { expect, test } from '../fixtures';
 import { openFreeMode, startFreeWorkout } from '../recording';
-import { captureScreen } from './captureScreen';
+import { captureScreen, SMALL_VIEWPORT } from './captureScreen';
 
 test('Free mode and Connect', async ({ page, phone }) => {
   await phone.launch();
@@ -20,6 +20,18 @@ test('Free mode and Connect', async ({ page, phone }) => {
   await captureScreen(page, 'connect-waiting', { small: true });
   await setBluetoothState(page, 'off');
   await captureScreen(page, 'connect-bluetooth-off', { small: true });
+});
+
+test('Free mode with a target, small phone', async ({ page, phone }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await phone.launch();
+  await openFreeMode(phone, 'bike');
+  await page.getByRole('radio', { name: 'Time' }).click();
+
+  await expect(page.getByRole('button', { name: 'Increase target' })).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'free-mode-target-small');
+  await page.getByRole('radio', { name: 'Free mode' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('button', { name: 'Start workout' })).toBeInViewport({ ratio: 1 });
 });
 
 test('Live, bike', async ({ page, phone }) => {

@@ -1,8 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import type { Equipment } from '@/api/types';
 import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SegmentedControl, type Option } from '@/components/SegmentedControl';
 import { Stepper } from '@/components/Stepper';
@@ -30,11 +32,12 @@ const MACHINE_TARGETS: Option<TargetKind>[] = [
   { value: 'kcal', label: 'Calories' },
 ];
 
-/** The content of Train's "Free mode" section. Its parent is a `Screen`. */
-export function FreeModeView(): ReactElement {
+/** Train's "Free mode" section. */
+export function FreeModeView({ header }: { header: ReactElement }): ReactElement {
   const { distanceUnit } = useProfile();
   const startWorkout = useStartWorkout();
   const latestEquipment = useLatestEquipment();
+  const scrollRef = useRef<ScrollView>(null);
   const [chosenEquipment, setChosenEquipment] = useState<Equipment | null>(null);
   const [chosenKind, setChosenKind] = useState<TargetKind>('none');
   const [chosenStepCount, setChosenStepCount] = useState<number | null>(null);
@@ -50,7 +53,20 @@ export function FreeModeView(): ReactElement {
   const target = kind === 'none' ? undefined : { kind, value: stepCount * scale.step };
 
   return (
-    <>
+    <Screen
+      title="Train"
+      scrollRef={scrollRef}
+      footer={
+        <Button
+          label="Start workout"
+          icon={Play}
+          isIconFilled
+          size="large"
+          onPress={() => startWorkout(createFreeSetup(equipment, target))}
+        />
+      }
+    >
+      {header}
       <EquipmentPicker value={equipment} onChange={setChosenEquipment} />
       {(isMachine || connection.device) && <DeviceConnectionCard connection={connection} />}
       {!isMachine && connection.state !== 'connected' && (
@@ -67,22 +83,18 @@ export function FreeModeView(): ReactElement {
         }}
       />
       {target && (
-        <Stepper
-          label="Target"
-          value={formatTarget(target, distanceUnit)}
-          canDecrease={stepCount > 1}
-          canIncrease={stepCount < scale.maxStepCount}
-          onDecrease={() => setChosenStepCount(stepCount - 1)}
-          onIncrease={() => setChosenStepCount(stepCount + 1)}
-        />
+        // On a small screen, the stepper mounts below the viewport.
+        <View onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}>
+          <Stepper
+            label="Target"
+            value={formatTarget(target, distanceUnit)}
+            canDecrease={stepCount > 1}
+            canIncrease={stepCount < scale.maxStepCount}
+            onDecrease={() => setChosenStepCount(stepCount - 1)}
+            onIncrease={() => setChosenStepCount(stepCount + 1)}
+          />
+        </View>
       )}
-      <Button
-        label="Start workout"
-        icon={Play}
-        isIconFilled
-        size="large"
-        onPress={() => startWorkout(createFreeSetup(equipment, target))}
-      />
-    </>
+    </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
 import { SegmentedControl, type Option } from '@/components/SegmentedControl';
 import { ClassList } from '@/features/classes/ClassList';
 import { FreeModeView } from '@/features/freeMode/FreeModeView';
@@ -30,10 +29,5 @@ export function TrainScreen(): ReactElement {
 
   if (section === 'classes') return <ClassList header={header} />;
   if (section === 'plans') return <PlanList header={header} />;
-  return (
-    <Screen title="Train">
-      {header}
-      <FreeModeView />
-    </Screen>
-  );
+  return <FreeModeView header={header} />;
 }
