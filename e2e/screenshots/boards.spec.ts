@@ -27,6 +27,7 @@ test('Boards', async ({ page, phone }) => {
   await captureScreen(page, 'boards-class', { small: true, largeText: true });
 
   await phone.pressButton('Sprint Series');
+  await expect(page.getByRole('button', { name: 'Sprint Series', pressed: true })).toBeVisible();
   await expect(page.getByText(/^Weekly bests/)).toBeVisible();
   await captureScreen(page, 'boards-season');
 

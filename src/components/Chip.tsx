@@ -27,7 +27,14 @@ export function Chip({
   const styles = useStyles();
   const tone = isSelected ? 'background' : 'text';
   return (
-    <Touchable aria-selected={isSelected} hasHaptics onPress={onPress} style={styles.touchTarget}>
+    // iOS and Android announce a button as selected. ARIA allows only `aria-pressed`, on a toggle.
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={hasMenu ? undefined : isSelected}
+      hasHaptics
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} tone={tone} size="iconSmall" />}
         <Text variant="captionStrong" tone={tone}>
