@@ -30,6 +30,17 @@ test('Adding a device', async ({ page, phone }) => {
   await captureScreen(page, 'devices-none-found', { small: true });
 });
 
+test('Scanning with location off', async ({ page, phone }) => {
+  await phone.launch({ url: '/devices' });
+  await expect(page.getByText('No devices yet')).toBeVisible();
+  await page.evaluate(() => {
+    globalThis.devServices.bluetooth.scanFailure = 'locationOff';
+  });
+  await phone.pressButton('Add');
+  await expect(page.getByText('Location is off')).toBeVisible();
+  await captureScreen(page, 'devices-location-off', { small: true });
+});
+
 test('Devices and their options', async ({ page, phone }) => {
   const member = await createMember();
   const id = randomUUID();

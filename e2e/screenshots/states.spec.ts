@@ -96,3 +96,18 @@ test('Storage that cannot be read', async ({ page, phone }) => {
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'launch-error');
 });
+
+test('Render error', async ({ page, phone }) => {
+  await phone.launch();
+  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  await page.evaluate(() => {
+    Object.defineProperty(globalThis.devServices.healthStore, 'name', {
+      get() {
+        throw new Error('Rendering failed');
+      },
+    });
+  });
+  await phone.pressButton('Settings');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'render-error', { small: true });
+});
