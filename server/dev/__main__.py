@@ -54,6 +54,8 @@ def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
         port=port,
         access_log=False,
         timeout_graceful_shutdown=2,
+        # Node also keeps idle connections for the default 5 s, and would reuse one as it closes.
+        timeout_keep_alive=600,
     )
 
 
