@@ -49,7 +49,7 @@ test('a whole class with a video is ridden offline, and uploads later', async ({
   await expect(page.getByLabel('Class video').filter({ visible: true })).toHaveCount(0);
   await page.getByRole('switch', { name: 'Class sets resistance' }).click();
   await phone.fastForward(305);
-  await expect(page.getByText('Next: Recover 1:00')).toBeVisible();
+  await expect(page.getByText('Next: Recover · 1:00')).toBeVisible();
   await expect(page.getByLabel('Resistance: 21 of 32')).toBeVisible();
   await phone.fastForward(900);
   await expect(page.getByText('Class complete')).toBeVisible();

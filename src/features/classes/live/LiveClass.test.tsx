@@ -40,7 +40,7 @@ test('the current and next segment show with a countdown', async () => {
 
   expect(screen.getByText('Warm-up')).toBeOnTheScreen();
   expect(screen.getByLabelText('0:42 left in this segment')).toBeOnTheScreen();
-  expect(screen.getByText('Next: Sprint 1:00')).toBeOnTheScreen();
+  expect(screen.getByText('Next: Sprint · 1:00')).toBeOnTheScreen();
 });
 
 test('the cadence is compared with the target', async () => {

@@ -47,7 +47,7 @@ export function describeSegmentStatus(workout: LiveWorkout): {
     exercise: current.exercise,
     countdown: formatClock(remainingSec),
     detail: next
-      ? `Next: ${getSegmentName(next)} ${formatClock(next.durationSec)}`
+      ? `Next: ${getSegmentName(next)} · ${formatClock(next.durationSec)}`
       : 'Last segment',
   };
 }
